@@ -1,0 +1,37 @@
+// The only error whose `message` is displayed. Native messages can contain paths and record data.
+export class UserFacingError extends Error {
+  constructor(message, { code = null, cause } = {}) {
+    super(message, { cause });
+    this.name = "UserFacingError";
+    this.code = code;
+  }
+}
+
+// `fieldErrors` maps a form field's name to its user-facing message.
+export class ValidationError extends UserFacingError {
+  constructor(fieldErrors) {
+    super(Object.values(fieldErrors)[0], { code: "validation" });
+    this.name = "ValidationError";
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+export class CancellationError extends Error {
+  constructor() {
+    super("The operation was cancelled through its AbortSignal");
+    this.name = "CancellationError";
+  }
+}
+
+export function throwIfInvalid(fieldErrors) {
+  if (Object.keys(fieldErrors).length > 0) throw new ValidationError(fieldErrors);
+}
+
+// React Native's AbortSignal has no throwIfAborted().
+export function throwIfCancelled(signal) {
+  if (signal?.aborted) throw new CancellationError();
+}
+
+export function getUserMessage(error, fallbackMessage) {
+  return error instanceof UserFacingError ? error.message : fallbackMessage;
+}
