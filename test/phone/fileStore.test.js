@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Paths } from "expo-file-system";
 import { fileStore } from "../../phone/fileStore";
 import {
   delayFileCopies,
