@@ -69,7 +69,7 @@ export async function writeBackupFile(services, { path, passphrase, reportProgre
       await runWithWriter(files, path, (fileWriter) =>
         writeSnapshot(services, { fileWriter, cipher, revision, reportProgress }),
       );
-      return key;
+      if (database.getRevision() === revision) return key;
     } catch (error) {
       if (error instanceof CancellationError || database.getRevision() === revision) throw error;
     }

@@ -122,6 +122,7 @@ const entry = z
     amountCents: z.int().nullable(),
     quantity: z.number().nullable(),
     date: date.nullable(),
+    throughDate: date.nullable(),
     sourceId: id.nullable(),
     confirmed: z.boolean(),
     candidateId: id.nullable(),
