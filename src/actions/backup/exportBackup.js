@@ -2,7 +2,7 @@ import { validateNewPassphrase } from "../../core/backup/passphrase";
 import { getToday } from "../../helpers/dates";
 import { CancellationError, throwIfInvalid, UserFacingError } from "../../helpers/errors";
 import { createProgressReporter } from "./createProgressReporter";
-import { tryDeleteFiles } from "./fileHandles";
+import { tryDeleteFiles } from "./fileCleanup";
 import { readBackupFile } from "./readBackupFile";
 import { wrapStorageError } from "./wrapStorageError";
 import { writeBackupFile } from "./writeBackupFile";

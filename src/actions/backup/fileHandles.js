@@ -18,8 +18,3 @@ export async function runWithReader(files, path, task) {
 export async function runWithWriter(files, path, task) {
   return runThenClose(await files.openWriter(path), task);
 }
-
-// Never rejects: start-up deletes any unreferenced file that remains.
-export async function tryDeleteFiles(files, paths) {
-  await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
-}

@@ -36,12 +36,7 @@ async function visitGroupAndFiles(payloadReader, group, visitGroup) {
   while (unreadFileCount > 0) await copyNextFile(NULL_WRITER);
 }
 
-// Decrypts and validates a whole file. The optional `visitGroup(group, copyNextFile)` may copy the
-// group's files in listFilePaths() order. A later group can still be invalid, so whatever it
-// writes is provisional until this function resolves.
-export async function readBackup(fileReader, { subtle, key }, visitGroup) {
-  const header = await readHeader(fileReader);
-  const payloadReader = createDecryptingReader(fileReader, { subtle, key, header });
+async function readPayload(payloadReader, visitGroup) {
   const { createdAt, groupCount } = await readJsonItem(payloadReader, MANIFEST_SCHEMA);
 
   const checkKeys = createKeyChecker();
@@ -72,4 +67,17 @@ export async function readBackup(fileReader, { subtle, key }, visitGroup) {
     lastDate: periodDates.at(-1) ?? null,
   };
   return { summary, groupKeys };
+}
+
+// Decrypts and validates a whole file. The optional `visitGroup(group, copyNextFile)` may copy the
+// group's files in listFilePaths() order. A later group can still be invalid, so whatever it
+// writes is provisional until this function resolves.
+export async function readBackup(fileReader, { subtle, key }, visitGroup) {
+  const header = await readHeader(fileReader);
+  const payloadReader = createDecryptingReader(fileReader, { subtle, key, header });
+  try {
+    return await readPayload(payloadReader, visitGroup);
+  } finally {
+    await payloadReader.waitUntilIdle();
+  }
 }

@@ -6,10 +6,15 @@ import { writeFileItem, writeJsonItem } from "./payloadItems";
 export async function writeBackup(fileWriter, cipher, manifest, writeGroups) {
   await fileWriter.write(cipher.header.bytes);
   const payloadWriter = createEncryptingWriter(fileWriter, cipher);
-  await writeJsonItem(payloadWriter, manifest);
-  await writeGroups({
-    writeGroup: (group) => writeJsonItem(payloadWriter, group),
-    writeFile: (contentReader, byteCount) => writeFileItem(payloadWriter, contentReader, byteCount),
-  });
-  await payloadWriter.writeLastChunk();
+  try {
+    await writeJsonItem(payloadWriter, manifest);
+    await writeGroups({
+      writeGroup: (group) => writeJsonItem(payloadWriter, group),
+      writeFile: (contentReader, byteCount) =>
+        writeFileItem(payloadWriter, contentReader, byteCount),
+    });
+    await payloadWriter.writeLastChunk();
+  } finally {
+    await payloadWriter.waitUntilIdle();
+  }
 }

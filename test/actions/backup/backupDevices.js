@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { exportBackup } from "../../../src/actions/backup/exportBackup";
-import { discardStagedBackup, inspectBackup } from "../../../src/actions/backup/inspectBackup";
+import { inspectBackup } from "../../../src/actions/backup/inspectBackup";
 import { restoreBackup } from "../../../src/actions/backup/restoreBackup";
 import maintenanceApi from "../../../src/api/maintenanceApi";
 import periodsApi from "../../../src/api/periodsApi";
@@ -37,9 +37,7 @@ export async function inspectBytes(device, bytes, options) {
 
 export async function restoreBytes(device, bytes, mode) {
   const stagedBackup = await inspectBytes(device, bytes);
-  const counts = await restoreBackup(device, { stagedBackup, mode });
-  await discardStagedBackup(device, stagedBackup);
-  return counts;
+  return restoreBackup(device, { stagedBackup, mode });
 }
 
 export async function deletePeriodAndFiles({ database, files }, periodId) {

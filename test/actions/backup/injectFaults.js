@@ -1,14 +1,12 @@
-const CLEANUP_STATEMENTS = ["ROLLBACK", "PRAGMA wal_checkpoint(TRUNCATE)"];
-
 // Counts a device's file, SQL and cipher calls, and makes the call at `failingCallIndex` reject.
-// With `isDiskFull`, every later call that needs space rejects too.
+// With `isDiskFull`, every later call that needs space rejects too. A commit ends both.
 export function injectFaults(device, { failingCallIndex = Infinity, isDiskFull = false } = {}) {
   const faults = { callCount: 0, openHandleCount: 0, isEnabled: true };
 
   function wrapMethod(target, methodName, needsSpace) {
     const method = target[methodName];
     target[methodName] = async (...args) => {
-      if (!faults.isEnabled || CLEANUP_STATEMENTS.includes(args[0])) return method(...args);
+      if (!faults.isEnabled || args[0] === "ROLLBACK") return method(...args);
       const callIndex = faults.callCount;
       faults.callCount += 1;
       const isOutOfSpace = isDiskFull && callIndex > failingCallIndex && needsSpace;
@@ -48,5 +46,8 @@ export function injectFaults(device, { failingCallIndex = Infinity, isDiskFull =
   });
   wrapMethods(device.connection, { reading: ["getAllAsync"], writing: ["execAsync", "runAsync"] });
   wrapMethods(device.crypto.subtle, { reading: ["deriveKey", "encrypt", "decrypt"] });
+  device.database.subscribe(() => {
+    faults.isEnabled = false;
+  });
   return faults;
 }
