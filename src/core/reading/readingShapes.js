@@ -52,6 +52,7 @@
  *   and every failed check of a candidate.
  * @property {Question[]} questions Unanswered ones only. Ask them before showing the candidates,
  *   which assume each question's first choice.
+ * @property {string[]} sheetNames The workbook's sheets that are not empty.
  * @property {string[]} staffNames
  * @property {string|null} staffName The member of staffNames that options.staffName selected.
  * @property {Column[]} columns Of the largest table. Empty for a pay stub.

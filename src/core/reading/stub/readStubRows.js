@@ -1,0 +1,156 @@
+import { isAmountLike } from "../layout/buildLabelledRows";
+import { getVerticalDistance, mergeCells } from "../layout/cells";
+import { getCenterX, getHorizontalGap } from "../pageGeometry";
+import { matchesLabel } from "../vocabulary/labelKeys";
+import { findSection, findStubRule, YEAR_TO_DATE_PATTERN } from "../vocabulary/stubLabels";
+import { assignFigureRoles } from "./assignFigureRoles";
+import { findStubHeaders, isFigureColumn, splitHeaderCell } from "./findStubHeaders";
+import { joinStubRows } from "./joinStubRows";
+
+/**
+ * @typedef {object} StubRow
+ * @property {Cell} label
+ * @property {object|null} rule The vocabulary's rule for the label.
+ * @property {"earnings"|"deductions"|"information"|"yearToDate"|"mixed"|"caption"|null} section
+ * @property {Cell|null} [table] The heading or column name that identifies the row's table.
+ * @property {Cell} [amount] This period's.
+ * @property {Cell} [hours]
+ * @property {Cell} [rate]
+ * @property {Cell} [basis]
+ * @property {boolean} [isColumnInferred] No header says which of several amounts is this period's.
+ */
+
+// In text heights.
+const MAX_HEADER_OVERHANG = 4;
+
+const isAbove = (upper, lower) => getVerticalDistance(upper, lower) > 0.5;
+
+// Returns the columns, right of the label, of the nearest header above `row`.
+function findRowColumns({ label, figures }, headers) {
+  const right =
+    Math.max(...figures.map((figure) => figure.right)) + label.height * MAX_HEADER_OVERHANG;
+  const firstFigureLeft = Math.min(...figures.map((figure) => figure.left));
+  const isRightOfLabel = (column) =>
+    column.left > label.left + label.height &&
+    (getCenterX(column) > label.right || column.right > firstFigureLeft);
+  const columnLists = headers.map((columns) =>
+    columns.filter(
+      (column) => isAbove(column, label) && isRightOfLabel(column) && column.role !== "label",
+    ),
+  );
+  return (
+    columnLists.findLast((columns) =>
+      columns.some((column) => isFigureColumn(column) && column.left < right),
+    ) ?? []
+  );
+}
+
+function findRowHeading({ label, figures }, headings, columns) {
+  const span = mergeCells([label, ...figures]);
+  const isColumnName = (heading) =>
+    columns.length > 1 &&
+    columns.some(
+      (column) =>
+        getHorizontalGap(column, heading) < 0 &&
+        Math.abs(getVerticalDistance(heading, column)) < 0.5,
+    );
+  const coversRow = (heading) => {
+    if (heading.section === "yearToDate") return getHorizontalGap(heading, label) < 0;
+    const isInMargin = heading.right < label.left && label.left - heading.right < label.height * 6;
+    return (
+      (isInMargin && heading.isFirstInLine) ||
+      (getHorizontalGap(heading, span) < 0 && !isColumnName(heading))
+    );
+  };
+  const candidates = headings.filter((heading) => !isAbove(label, heading) && coversRow(heading));
+  // Of two headings on one line, the first is over the row's label.
+  return candidates.find((heading) => !isAbove(heading, candidates.at(-1))) ?? null;
+}
+
+// Adds a description column to its type column: "Commission" and "Retail".
+function extendLabel({ label, precedingText }, headers) {
+  if (!precedingText || findSection(precedingText.text)) return label;
+  const isAdjacent = label.left - precedingText.right < label.height;
+  const columns = headers.findLast(([column]) => isAbove(column, label)) ?? [];
+  const isBetween = (column) =>
+    isFigureColumn(column) && column.left > precedingText.right && column.right < label.left;
+  const isSameTable = columns.length > 0 && !columns.some(isBetween);
+  const isExtended = isAdjacent || (isSameTable && findStubRule(precedingText.text)?.kind);
+  return isExtended ? mergeCells([precedingText, label]) : label;
+}
+
+function readTableRows(rows, headers, lines) {
+  const firstCells = new Set(lines.map((line) => line.cells[0]));
+  const headings = rows
+    .filter(({ label, figures }) => label && figures.length <= 1 && findSection(label.text))
+    .filter(
+      ({ label, figures }) => figures.length === 0 || findSection(label.text) !== "yearToDate",
+    )
+    .map(({ label }) => ({
+      ...label,
+      section: findSection(label.text),
+      isFirstInLine: firstCells.has(label),
+    }));
+  const closedTables = new Set();
+
+  return rows
+    .filter((row) => row.label && row.figures.length > 0)
+    .map((row) => {
+      const columns = findRowColumns(row, headers);
+      const heading = findRowHeading(row, headings, columns);
+      const label = extendLabel(row, headers);
+      const rule = findStubRule(label.text);
+      const roles = assignFigureRoles(row.figures, columns);
+
+      const rateColumn = columns.find(({ role }) => role === "rate");
+      const startsEarnings =
+        rateColumn &&
+        columns.some(({ role }) => role === "hours") &&
+        (!heading || (heading.section !== "mixed" && getVerticalDistance(heading, rateColumn) > 3));
+      const table = startsEarnings ? rateColumn : heading;
+      const section = startsEarnings ? "earnings" : (heading?.section ?? null);
+      const isClosed = closedTables.has(table);
+      // The earnings end at their total, unless the total is the heading itself.
+      const isTotal = rule?.kind === "paidGross" && !roles.rate && isAbove(table ?? label, label);
+      if (section === "earnings" && isTotal) closedTables.add(table);
+      return { label, rule, table, section: isClosed ? null : section, ...roles };
+    });
+}
+
+// Reads figures by the label above them, as in a footer of totals.
+function readCaptionRows(rows, findCaption) {
+  return rows.flatMap(({ label, figures }) => {
+    const isCurrentRow = label && splitHeaderCell(label)[0].role === "current";
+    if (label && !isCurrentRow && (findStubRule(label.text) || figures.length < 3)) return [];
+    return figures.flatMap((figure) => {
+      const isKnownLabel = (text) =>
+        matchesLabel(YEAR_TO_DATE_PATTERN, text) ||
+        /^(net|tax|fed|fit)/i.test(text) ||
+        ["paidGross", "paidHours"].includes(findStubRule(text)?.kind);
+      const caption = findCaption(figure, isKnownLabel);
+      const rule = caption && findStubRule(caption.text);
+      const isUsable =
+        rule?.kind &&
+        (!label || isCurrentRow || rule.isBareTotal) &&
+        (!figure.role || figure.role === "hours");
+      return isUsable ? [{ label: caption, rule, section: "caption", amount: figure }] : [];
+    });
+  });
+}
+
+/** @returns {StubRow[]} */
+export function readStubRows(layout) {
+  const headers = findStubHeaders(layout);
+  const rows = joinStubRows(layout, headers);
+  // Outside a table, an integer beside a label is more often an ID or a count than an amount.
+  const isPlausible = ({ section, amount, rule }) =>
+    section === "earnings" ||
+    !amount ||
+    isAmountLike(amount) ||
+    (!amount.isInline && rule?.kind) ||
+    rule?.kind === "paidHours";
+  return [
+    ...readTableRows(rows, headers, layout.lines).filter(isPlausible),
+    ...readCaptionRows(rows, layout.findCaption),
+  ];
+}
