@@ -3,6 +3,7 @@ import { runWithWriter } from "../../src/actions/backup/fileHandles";
 import agreementsApi from "../../src/api/agreementsApi";
 import preferencesApi from "../../src/api/preferencesApi";
 import { insertRecords } from "../../src/api/tables";
+import { ORIGIN_IDS } from "../../src/constants/origins";
 import {
   AGREEMENT_DEFAULTS,
   ENTRY_DEFAULTS,
@@ -161,19 +162,25 @@ function createEntries(period, candidates, loggedEntryCount) {
       originId: candidate.sourceId,
     }));
   const date = addDays(period.startDate, 1);
-  const logged = { date, originId: "typedLog" };
+  const logged = { date, originId: ORIGIN_IDS.typedLog };
   const fromStub = { sourceId: grossFields.sourceId, originId: grossFields.sourceId };
   return [
     grossFields,
     { ...salesFields, date, sourceRowNumbers: [2, 3] },
     { ...fromStub, kind: "paidCommission", amountCents: 84275, commissionType: "service" },
     { ...fromStub, kind: "paidDraw", amountCents: -5000 },
-    { kind: "bonus", amountCents: 7500, originId: "typedTotal", copiedFromStub: true },
+    { kind: "bonus", amountCents: 7500, originId: ORIGIN_IDS.stubCopy, copiedFromStub: true },
     { ...logged, kind: "hours", quantity: 22 / 3, rateCents: 1200 },
     { ...logged, kind: "retailSales", amountCents: 10000, ratePct: 2.5 },
     { ...logged, kind: "serviceSales", amountCents: 32500, crossCheckOf: [salesFields.originId] },
     { ...logged, kind: "tipsCash", amountCents: 2000, confirmed: false },
-    { ...logged, kind: "ticketCount", quantity: 18, throughDate: addDays(date, 5) },
+    {
+      kind: "ticketCount",
+      quantity: 18,
+      date,
+      throughDate: addDays(date, 5),
+      originId: ORIGIN_IDS.typedTotal,
+    },
     ...Array.from({ length: loggedEntryCount }, (_, index) => ({
       ...logged,
       kind: "tipsCard",
@@ -231,7 +238,7 @@ export async function seedPeriod({ database, files }, periodIndex, sizes = {}) {
   const candidates = createCandidates(stub, salesReport);
   const overlapDecision = {
     scope: "serviceSales",
-    originIds: ["typedLog", salesReport.id],
+    originIds: [ORIGIN_IDS.typedLog, salesReport.id],
     countedOriginId: salesReport.id,
   };
   const tables = {
@@ -271,7 +278,7 @@ export function seedAgreements({ database }) {
 export async function seedEveryTable(services, { periodCount = 3, ...sizes } = {}) {
   await seedAgreements(services);
   await services.database.write(async (connection) => {
-    await preferencesApi.setPreference(connection, "staffName", "Zoë");
+    await preferencesApi.setPreference(connection, "staffNames", ["Zoë"]);
     await preferencesApi.setPreference(connection, "columnKinds", { Service: "serviceSales" });
   });
   const periodIds = [];

@@ -1,8 +1,8 @@
 import { validateNewPassphrase } from "../../core/backup/passphrase";
 import { getToday } from "../../helpers/dates";
 import { CancellationError, throwIfInvalid, UserFacingError } from "../../helpers/errors";
+import { deleteFiles } from "../settings/storageCleanup";
 import { createProgressReporter } from "./createProgressReporter";
-import { tryDeleteFiles } from "./fileCleanup";
 import { readBackupFile } from "./readBackupFile";
 import { wrapStorageError } from "./wrapStorageError";
 import { writeBackupFile } from "./writeBackupFile";
@@ -44,7 +44,7 @@ export async function exportBackup(
     const { periodCount, sourceCount } = summary;
     return { path, name, mimeType: MIME_TYPE, byteCount, periodCount, sourceCount };
   } catch (error) {
-    await tryDeleteFiles(services.files, [path]);
+    await deleteFiles(services, [path]);
     throw wrapStorageError(error, "The backup could not be saved.");
   }
 }

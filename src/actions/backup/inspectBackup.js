@@ -4,8 +4,9 @@ import { writeJsonItem } from "../../core/backup/payloadItems";
 import { deriveKeyForFile } from "../../core/backup/readBackup";
 import { getSafeExtension, listFilePaths, replaceFilePaths } from "../../core/backup/recordGroups";
 import { throwIfCancelled, ValidationError } from "../../helpers/errors";
+import { deleteFiles } from "../settings/storageCleanup";
 import { createProgressReporter } from "./createProgressReporter";
-import { tryDeleteFiles, tryDeleteUnreferencedFiles } from "./fileCleanup";
+import { deleteUnreferencedFiles } from "./deleteUnreferencedFiles";
 import { runWithReader, runWithWriter } from "./fileHandles";
 import { readBackupFile } from "./readBackupFile";
 import { wrapStorageError } from "./wrapStorageError";
@@ -66,14 +67,14 @@ export async function inspectBackup(services, { uri, passphrase, signal, onProgr
     throwIfCancelled(signal);
     return { summary: { ...summary, ...preview }, groupKeys, recordsPath, filePaths };
   } catch (error) {
-    await tryDeleteFiles(files, [recordsPath, ...filePaths]);
+    await deleteFiles(services, [recordsPath, ...filePaths]);
     throw wrapStorageError(error, "The file could not be opened.");
   } finally {
-    await tryDeleteFiles(files, [path]);
+    await deleteFiles(services, [path]);
   }
 }
 
 // Safe at any time, including during and after restoreBackup(). Never rejects.
 export function discardStagedBackup(services, { recordsPath, filePaths }) {
-  return tryDeleteUnreferencedFiles(services, [recordsPath, ...filePaths]);
+  return deleteUnreferencedFiles(services, [recordsPath, ...filePaths]);
 }

@@ -4,7 +4,7 @@ import { createAbsencePredicate, summarizeMerge } from "../../core/backup/merge"
 import { readJsonItem } from "../../core/backup/payloadItems";
 import { UserFacingError } from "../../helpers/errors";
 import { markFreePeriodUsed } from "../subscription/freePeriod";
-import { tryDeleteUnreferencedFiles } from "./fileCleanup";
+import { deleteUnreferencedFiles } from "./deleteUnreferencedFiles";
 import { runWithReader } from "./fileHandles";
 import { discardStagedBackup } from "./inspectBackup";
 import { wrapStorageError } from "./wrapStorageError";
@@ -60,7 +60,7 @@ export async function restoreBackup(services, { stagedBackup, mode }) {
   await Promise.allSettled([
     counts.addedPeriodCount > 0 && markFreePeriodUsed(services),
     mode === "replace" && database.read(maintenanceApi.truncateWriteAheadLog),
-    tryDeleteUnreferencedFiles(services, previousPaths),
+    deleteUnreferencedFiles(services, previousPaths),
     discardStagedBackup(services, stagedBackup),
   ]);
   return counts;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DOCUMENT_TYPES } from "../../constants/documentTypes";
 import { ENTRY_KINDS } from "../../constants/entryKinds";
 
 const id = z.string().min(1);
@@ -72,7 +73,7 @@ const sourceDocument = z.strictObject({
   periodId: id,
   fileUri: z.string(),
   mime: z.string(),
-  docType: z.enum(["payStub", "salesReport", "schedule", "other"]),
+  docType: z.enum(Object.keys(DOCUMENT_TYPES)),
   authorizedAck: z.boolean(),
   importedAt: timestamp,
   format: z.enum(["pages", "spreadsheet"]),

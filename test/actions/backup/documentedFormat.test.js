@@ -1,11 +1,19 @@
 import { createDecipheriv, pbkdf2Sync } from "node:crypto";
+import { restoreBackup } from "../../../src/actions/backup/restoreBackup";
+import preferencesApi from "../../../src/api/preferencesApi";
 import { createTestServices } from "../../fakes/createTestServices";
 import { seedEveryTable } from "../../fakes/seedEveryTable";
-import { exportBytes } from "./backupDevices";
+import { exportBytes, inspectBytes } from "./backupDevices";
 
 // A reader that follows docs/backup-format.md and shares no code with the app.
 
 const PASSPHRASE = "cre\u0300me bru\u0302le\u0301e ✂️";
+const VERSION_1_BASE64 = [
+  "Q0hBSVJUQUxMWQABAAknwAAQAAAG3z1msMdgJyRTisV2XZAQyqeiIBP02+cBAAAAqICQShP4O2p0GyDjKyEcGKFj",
+  "SXs3P9QWBXRJtOY65LKbabWfqV5cyOBz4Tmw9yyMR5K1NQ39WrMCmDCpqqYKmdH1YKa8lvwr+xBrkM+j/UsWisJD",
+  "YZ8CZqWgYNrZcJWl4CZYgiqjgEKOHAbaYwJPlIXmiFCzXg1fyEl7Z19wR9pewBO/vG0jFRnPUGa/IRq/RXOfDc2f",
+  "GebpTUQZK+kl7Cjk3rfEvs+j+WrXXfQjVHbX5RBlIrpQyPc=",
+].join("");
 
 function splitFrames(bytes, trailerSize) {
   const frames = [];
@@ -78,4 +86,12 @@ test("a period is followed by its originals and then its pages", () => {
     content.equals(device.files.contents.get(paths[index])),
   );
   expect(matches).toEqual([true, true, true, true]);
+});
+
+test("a fixed version 1 file restores", async () => {
+  const emptyDevice = await createTestServices();
+  const fixedBytes = Buffer.from(VERSION_1_BASE64, "base64");
+  const stagedBackup = await inspectBytes(emptyDevice, fixedBytes, { passphrase: PASSPHRASE });
+  await restoreBackup(emptyDevice, { stagedBackup, mode: "replace" });
+  expect(await preferencesApi.getPreference(emptyDevice.connection, "staffNames")).toEqual(["Zoë"]);
 });

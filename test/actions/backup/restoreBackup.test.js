@@ -116,7 +116,7 @@ describe("on a device with one of the backup's periods, edited, and one of its o
     ({ connection } = device);
     await periodsApi.updatePeriod(connection, device.periodIds[0], { note: "edited" });
     await connection.runAsync("DELETE FROM entries WHERE kind = ?", ["hours"]);
-    await preferencesApi.setPreference(connection, "staffName", "Dana");
+    await preferencesApi.setPreference(connection, "staffNames", ["Dana"]);
     devicePeriodIds = [device.periodIds[0], await seedPeriod(device, 9)];
   });
 
@@ -161,7 +161,7 @@ describe("on a device with one of the backup's periods, edited, and one of its o
 
   test("merge keeps the device's preference", async () => {
     await restoreBytes(device, backupBytes, "merge");
-    expect(await preferencesApi.getPreference(connection, "staffName")).toBe("Dana");
+    expect(await preferencesApi.getPreference(connection, "staffNames")).toEqual(["Dana"]);
   });
 
   test("a second merge changes nothing", async () => {

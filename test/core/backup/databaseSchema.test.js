@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION } from "../../../src/api/migrations";
 import { FILE_PATH_COLUMNS, getColumns, selectRecords } from "../../../src/api/tables";
+import { AGREEMENT_QUESTIONS } from "../../../src/constants/agreementChoices";
 import { FORMAT_VERSION } from "../../../src/core/backup/header";
 import { FOREIGN_KEYS } from "../../../src/core/backup/keyConstraints";
 import { FILE_FIELDS } from "../../../src/core/backup/recordGroups";
@@ -36,6 +37,17 @@ test("the backup holds every table", async () => {
 
 test("the backup holds the file of every path column", () => {
   expect(FILE_FIELDS).toEqual(FILE_PATH_COLUMNS);
+});
+
+test("the backup accepts every stored choice of the Agreement form", () => {
+  const { agreements, commissionTiers } = TABLE_SCHEMAS;
+  const fieldSchemas = { ...agreements.element.shape, ...commissionTiers.element.shape };
+  const refusedChoices = Object.entries(AGREEMENT_QUESTIONS)
+    .filter(([fieldName]) => fieldName in fieldSchemas)
+    .flatMap(([fieldName, { choices }]) =>
+      choices.filter(({ value }) => !fieldSchemas[fieldName].safeParse(value).success),
+    );
+  expect(refusedChoices).toEqual([]);
 });
 
 describe.each(BACKUP_TABLE_NAMES)("%s", (tableName) => {
