@@ -1,7 +1,6 @@
-import { findDateMatches, resolveDate, splitDate } from "./values/parseDates";
+import { findDateMatches, RANGE_WORD_PATTERN, resolveDate, splitDate } from "./values/parseDates";
 import { findDateRule } from "./vocabulary/documentLabels";
 
-const RANGE_SEPARATOR_PATTERN = /^\s*([-–—~]|to|through|thru)?\s*$/i;
 // "Jan 3 - 16, 2027"
 const SHORT_RANGE_PATTERN = /([a-z]{3,9}\.?) ?(\d\d?) ?[-–—] ?(\d\d?, ?\d{4})/gi;
 
@@ -13,7 +12,7 @@ function findDateGroups({ text, caption = "" }, dateOrder) {
   for (const match of findDateMatches(expandedText)) {
     const label = expandedText.slice(previousEnd, match.index);
     const parts = splitDate(match[0], dateOrder);
-    const continuesRange = groups.at(-1)?.parts.length === 1 && RANGE_SEPARATOR_PATTERN.test(label);
+    const continuesRange = groups.at(-1)?.parts.length === 1 && RANGE_WORD_PATTERN.test(label);
     if (continuesRange) groups.at(-1).parts.push(parts);
     else groups.push({ rule: findDateRule(label) ?? findDateRule(caption), parts: [parts] });
     previousEnd = match.index + match[0].length;

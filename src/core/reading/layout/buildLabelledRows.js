@@ -1,4 +1,5 @@
 import { getHorizontalGap } from "../pageGeometry";
+import { RANGE_WORD_PATTERN } from "../values/parseDates";
 import {
   findCellAbove,
   findCellBelow,
@@ -31,7 +32,7 @@ function splitLine({ phrases }) {
       if (cell.type === "figure") {
         if (row) row.figures.push(cell);
         else rows.push({ label: null, figures: [cell], precedingText: null });
-      } else if (cell.type === "text") {
+      } else if (cell.type === "text" && !RANGE_WORD_PATTERN.test(cell.text)) {
         const hasValue = row?.figures.some((figure) => !figure.role);
         const isAdjacent =
           row?.label &&

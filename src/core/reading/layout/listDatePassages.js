@@ -1,3 +1,4 @@
+import { RANGE_WORD_PATTERN } from "../values/parseDates";
 import { findDateRule } from "../vocabulary/documentLabels";
 import { findCellBelow, mergeCells } from "./cells";
 
@@ -19,7 +20,7 @@ export function listDatePassages({ lines, findCaption }) {
       const previousCell = line.cells[index - 1];
       const passage = passages.at(-1);
       const caption = findDateCaption(cell);
-      const isJoined = /^(to|through|thru)$/i.test(previousCell?.text);
+      const isJoined = RANGE_WORD_PATTERN.test(previousCell?.text);
       const hasOwnCaption = caption && passage?.caption && caption.text !== passage.caption.text;
       if (passage && (isJoined || (passage.dates.at(-1) === previousCell && !hasOwnCaption))) {
         passage.dates.push(cell);

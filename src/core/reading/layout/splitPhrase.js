@@ -11,7 +11,8 @@ const DIGITS_SOURCE =
   "|[.,]?(?!x|at|of|on)[a-z?]{1,2}(?=[.,]?\\d)|(?<=\\.\\d)[OISBl]\\b|\\.[OISBl]{2}\\b)*";
 const FIGURE_SOURCE = `${SIGN_SOURCE}${DIGITS_SOURCE}(?: ?%)?(?:\\)|-(?!\\S))?\\**`;
 const TOKEN_PATTERN = new RegExp(
-  `(${DATE_SOURCE})|(${TIME_SOURCE})|(${DURATION_SOURCE})|${FIGURE_SOURCE}`,
+  `(${DATE_SOURCE})|(${TIME_SOURCE})|(${DURATION_SOURCE})` +
+    `|(?![-–( ]+(?:${DATE_SOURCE}|${TIME_SOURCE}))${FIGURE_SOURCE}`,
   "gi",
 );
 

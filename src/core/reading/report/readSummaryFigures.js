@@ -5,8 +5,7 @@ import { isAmountLike } from "../layout/buildLabelledRows";
 import { findCellAbove } from "../layout/cells";
 import { findColumnRule, selectBestColumns } from "../table/assignColumnRoles";
 import { DEDUCTED_KINDS } from "../table/collectFigures";
-import { matchesLabel } from "../vocabulary/labelKeys";
-import { YEAR_TO_DATE_PATTERN } from "../vocabulary/stubLabels";
+import { isYearToDate } from "../vocabulary/stubLabels";
 
 export function findSummaryRule(label, docType) {
   const rule = findColumnRule(label, "number", docType);
@@ -28,8 +27,8 @@ function chooseFigure(figures, unit) {
 function listLabelledFigures({ rows, findCaption }, docType) {
   const findRule = (label) => findSummaryRule(label, docType);
   const headings = rows.filter(({ figures }) => figures.length === 0).map(({ label }) => label);
-  const isYearToDate = (cell) =>
-    matchesLabel(YEAR_TO_DATE_PATTERN, findCellAbove(cell, headings, Infinity)?.text ?? "");
+  const isUnderYearHeading = (cell) =>
+    isYearToDate(findCellAbove(cell, headings, Infinity)?.text ?? "");
 
   return rows
     .flatMap((row) =>
@@ -42,9 +41,9 @@ function listLabelledFigures({ rows, findCaption }, docType) {
     )
     .flatMap(({ label, figures }) => {
       const rule = label && figures.length > 0 && findRule(label.text);
-      if (!rule || isYearToDate(label)) return [];
+      if (!rule || isUnderYearHeading(label)) return [];
       const cell = chooseFigure(
-        figures.filter((figure) => !isYearToDate(figure)),
+        figures.filter((figure) => !isUnderYearHeading(figure)),
         getRoleUnit(rule.role),
       );
       // "Services 42" is a count; "Service sales 4200" is money.

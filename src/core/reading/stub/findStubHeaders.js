@@ -1,7 +1,7 @@
 import { findMinimum, getVerticalDistance, mergeCells, sliceCell } from "../layout/cells";
 import { getCenterX, getHorizontalGap } from "../pageGeometry";
 import { createLabelKey } from "../vocabulary/labelKeys";
-import { STUB_COLUMN_RULES, YEAR_TO_DATE_PATTERN } from "../vocabulary/stubLabels";
+import { isYearToDate, STUB_COLUMN_RULES } from "../vocabulary/stubLabels";
 
 // In text heights.
 const MAX_HEADER_LINE_DISTANCE = 2.6;
@@ -12,6 +12,7 @@ const COLUMN_NAME_PATTERN = new RegExp(
 );
 const GROUP_ROLES = ["current", "yearToDate"];
 
+export const isAmountColumn = ({ role }) => role === "amount" || role === "current";
 export const isFigureColumn = ({ role }) => role !== "label" && role !== "unknown";
 
 // Returns one column per column name in `cell`.
@@ -21,7 +22,7 @@ export function splitHeaderCell(cell) {
   // One stray character is a misread footnote mark or currency sign.
   const strayCount = key.length - matches.map(([name]) => name).join("").length;
   if (matches.length === 0 || strayCount > 1) {
-    const isYear = key.length <= MAX_HEADER_KEY_LENGTH && YEAR_TO_DATE_PATTERN.test(key);
+    const isYear = key.length <= MAX_HEADER_KEY_LENGTH && isYearToDate(cell.text);
     return [{ ...cell, role: isYear ? "yearToDate" : "unknown" }];
   }
   return matches.map((match) => ({
@@ -63,8 +64,7 @@ function mergeHeaderLines(upperCells, lowerCells) {
     return merged.length === 1 && isFigureColumn(merged[0]) ? merged : splitHeaderCell(cell);
   });
 
-  const countAmounts = (columns) =>
-    columns.slice(1).filter(({ role }) => role === "amount" || role === "current").length;
+  const countAmounts = (columns) => columns.slice(1).filter(isAmountColumn).length;
   const upperColumns = upperCells.flatMap(splitHeaderCell);
   const hasUnassignedGroup =
     countAmounts(lowerColumns) >= 2 &&

@@ -28,7 +28,11 @@ function joinWrappedLabels(rows, headers) {
   const figureRows = rows.filter((row) => row.label && row.figures.length > 0);
   const isInHeader = ({ label }) =>
     headers.some(
-      (columns) => columns.length > 1 && columns.some(({ bbox }) => bbox === label.bbox),
+      (columns) =>
+        columns.length > 1 &&
+        columns.some(
+          (column) => column.centerY === label.centerY && getHorizontalGap(column, label) < 0,
+        ),
     );
   const fragments = rows.filter(
     (row) => row.figures.length === 0 && !isHeading(row) && !isInHeader(row),
@@ -97,6 +101,7 @@ function joinDetailLines(rows, findCaption) {
       figure.role ??= labelRole ?? findDetailRole(captions[index]);
       parent.row.figures.push(figure);
     });
+    row.label = null;
   }
 }
 

@@ -3,8 +3,8 @@ import { formatCents } from "../../../helpers/money";
 import { sumValues } from "../createReading";
 import { createFinding } from "../findings";
 import { findMinimum } from "../layout/cells";
-import { createLabelKey } from "../vocabulary/labelKeys";
-import { findCommissionType } from "../vocabulary/stubLabels";
+import { createLabelKey, matchesLabel } from "../vocabulary/labelKeys";
+import { findCommissionType, RATE_LABEL_PATTERN } from "../vocabulary/stubLabels";
 import { checkGross, checkProduct, sumEarnings } from "./checkStub";
 import { readStubHours } from "./readStubHours";
 import { readStubRows } from "./readStubRows";
@@ -16,6 +16,8 @@ const MAX_MEMO_ROWS = 8;
 function getRowKind(row, index, rows) {
   const { rule, section } = row;
   if (section === "yearToDate") return null;
+  // "Hourly rate" names a pay row only where it has hours.
+  if (!row.hours && matchesLabel(RATE_LABEL_PATTERN, row.label.text)) return null;
   if (rule?.kind === "paidGross") {
     // Some stubs call the hourly row "Gross wages"; a total has no rate.
     const isFirstEarning = rows.findIndex((other) => other.section === "earnings") === index;

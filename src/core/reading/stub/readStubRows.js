@@ -1,10 +1,14 @@
 import { isAmountLike } from "../layout/buildLabelledRows";
 import { getVerticalDistance, mergeCells } from "../layout/cells";
 import { getCenterX, getHorizontalGap } from "../pageGeometry";
-import { matchesLabel } from "../vocabulary/labelKeys";
-import { findSection, findStubRule, YEAR_TO_DATE_PATTERN } from "../vocabulary/stubLabels";
+import { findSection, findStubRule, isYearToDate } from "../vocabulary/stubLabels";
 import { assignFigureRoles } from "./assignFigureRoles";
-import { findStubHeaders, isFigureColumn, splitHeaderCell } from "./findStubHeaders";
+import {
+  findStubHeaders,
+  isAmountColumn,
+  isFigureColumn,
+  splitHeaderCell,
+} from "./findStubHeaders";
 import { joinStubRows } from "./joinStubRows";
 
 /**
@@ -25,6 +29,16 @@ const MAX_HEADER_OVERHANG = 4;
 
 const isAbove = (upper, lower) => getVerticalDistance(upper, lower) > 0.5;
 
+// A text column after the amounts starts the next of two side-by-side tables.
+function cutAtNextTable(columns) {
+  const amountIndex = columns.findIndex(isAmountColumn);
+  const endIndex = columns.findIndex(
+    (column, index) => index > amountIndex && !isFigureColumn(column),
+  );
+  const ownColumns = amountIndex >= 0 && endIndex >= 0 ? columns.slice(0, endIndex + 1) : columns;
+  return ownColumns.filter(({ role }) => role !== "label");
+}
+
 // Returns the columns, right of the label, of the nearest header above `row`.
 function findRowColumns({ label, figures }, headers) {
   const right =
@@ -34,9 +48,7 @@ function findRowColumns({ label, figures }, headers) {
     column.left > label.left + label.height &&
     (getCenterX(column) > label.right || column.right > firstFigureLeft);
   const columnLists = headers.map((columns) =>
-    columns.filter(
-      (column) => isAbove(column, label) && isRightOfLabel(column) && column.role !== "label",
-    ),
+    cutAtNextTable(columns.filter((column) => isAbove(column, label) && isRightOfLabel(column))),
   );
   return (
     columnLists.findLast((columns) =>
@@ -121,17 +133,15 @@ function readTableRows(rows, headers, lines) {
 function readCaptionRows(rows, findCaption) {
   return rows.flatMap(({ label, figures }) => {
     const isCurrentRow = label && splitHeaderCell(label)[0].role === "current";
-    if (label && !isCurrentRow && (findStubRule(label.text) || figures.length < 3)) return [];
+    const hasOwnLabel =
+      label && (figures.length < 3 || findStubRule(label.text)?.kind || isYearToDate(label.text));
+    if (hasOwnLabel && !isCurrentRow) return [];
     return figures.flatMap((figure) => {
-      const isKnownLabel = (text) =>
-        matchesLabel(YEAR_TO_DATE_PATTERN, text) ||
-        /^(net|tax|fed|fit)/i.test(text) ||
-        ["paidGross", "paidHours"].includes(findStubRule(text)?.kind);
-      const caption = findCaption(figure, isKnownLabel);
+      const caption = findCaption(figure, findStubRule);
       const rule = caption && findStubRule(caption.text);
       const isUsable =
         rule?.kind &&
-        (!label || isCurrentRow || rule.isBareTotal) &&
+        (!label || isCurrentRow || rule.kind === "paidGross") &&
         (!figure.role || figure.role === "hours");
       return isUsable ? [{ label: caption, rule, section: "caption", amount: figure }] : [];
     });

@@ -21,6 +21,8 @@ const DATE_SOURCES = [
 ];
 export const DATE_SOURCE = `(?:\\b${WEEKDAY}[.,]? ?)?(?:${DATE_SOURCES.join("|")})`;
 
+export const RANGE_WORD_PATTERN = /^\s*([-–—~]|to|through|thru)?\s*$/i;
+
 const DATE_PATTERN = new RegExp(DATE_SOURCE, "gi");
 const LEADING_DATE_PATTERN = new RegExp(`^${DATE_SOURCE}`, "i");
 const MONTH_PATTERN = new RegExp(MONTH, "i");

@@ -4,7 +4,7 @@ import { createLabelKey, findRule, matchAnywhere } from "./labelKeys";
 const DOC_TYPE_TERMS = {
   payStub: [
     "pay (stub|slip|statement|check|advice)|earnings statement",
-    "net (pay|amount|check|income)|take home",
+    "net (pay|check|income)|take home",
     "net pay|take home",
     "gross (pay|earnings|wages)|total earnings",
     "medicare|fica|social security",

@@ -1,17 +1,18 @@
-import { findRule, matchAnywhere, matchWhole } from "./labelKeys";
+import { findRule, matchAnywhere, matchesLabel, matchWhole } from "./labelKeys";
 
 const YEAR = "ytd|y(?:ea)?r to da(?:te|y)|to date|this year";
 const TIPS = "(?:tip(?!ped|end|le)|gratuit|grats?$)";
 const GROSS_PREFIX = "(?:your|this (?:pay )?period|current|period|total)*";
 const GROSS_SUFFIX = "(?:total|this (?:pay )?(?:period|check)|current|for (?:the )?period)?";
 
-export const YEAR_TO_DATE_PATTERN = matchAnywhere(YEAR);
+export const RATE_LABEL_PATTERN = matchAnywhere("rate (of pay)?$", "per hour$");
+const YEAR_TO_DATE_PATTERN = matchAnywhere(YEAR);
 
 // The first matching rule wins. A null kind marks a figure that is never suggested.
 const STUB_LABEL_RULES = [
   { kind: null, pattern: matchAnywhere(YEAR, "annual", "memo(?!rial)", "balance|bal$", "accru") },
   { kind: null, pattern: matchAnywhere("available|remaining", "average|^avg", "blended") },
-  { kind: null, pattern: matchAnywhere("^(hourly|pay|base|effective|regular|comm.*)? rate$") },
+  { kind: null, pattern: matchAnywhere("statement", "number$|(check|employee|voucher) (no|id)$") },
   {
     kind: "paidGross",
     pattern: matchWhole(
@@ -168,6 +169,8 @@ export const STUB_COLUMN_RULES = [
   { role: "amount", pattern: matchAnywhere(`(?:gross|total)? ${AMOUNT} (?:paid)?`) },
   { role: "label", pattern: matchAnywhere("description|type|code|item") },
 ];
+
+export const isYearToDate = (label) => matchesLabel(YEAR_TO_DATE_PATTERN, label);
 
 export const findStubRule = (label) => findRule(STUB_LABEL_RULES, label);
 

@@ -1,0 +1,26 @@
+import { createRandom } from "./createRandom";
+import { createPayRecord, createWorkRecord } from "./createRecords";
+import payrollStubs from "./layouts/payrollStubs";
+import salesReports from "./layouts/salesReports";
+import salonStubs from "./layouts/salonStubs";
+import timecards from "./layouts/timecards";
+
+const LAYOUTS_BY_TYPE = {
+  payStub: { ...payrollStubs, ...salonStubs },
+  salesReport: salesReports,
+  schedule: timecards,
+};
+
+export const LAYOUTS = Object.entries(LAYOUTS_BY_TYPE).flatMap(([type, layouts]) =>
+  Object.entries(layouts).map(([name, draw]) => ({ type, name: name.replace("draw", ""), draw })),
+);
+
+// Returns a laid-out sheet with its entry for labels.json. The same arguments give the same result.
+export function createDocument({ type, name, draw }, seed) {
+  const random = createRandom(`${name} ${seed}`);
+  const record = type === "payStub" ? createPayRecord(random) : createWorkRecord(random);
+  const { sheet, isScreenshot = false, expect = record.expect } = draw(record, random);
+  const { staffName, periodStart, periodEnd, payDate, traps } = record;
+  const labels = { type, staffName, periodStart, periodEnd, payDate, expect, traps };
+  return { sheet, isScreenshot, labels, random };
+}
