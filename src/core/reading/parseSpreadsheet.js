@@ -49,7 +49,7 @@ function findDelimiter(text) {
 }
 
 function parseDelimitedText(bytes) {
-  const text = legacyHookDecode(bytes, "utf-8");
+  const text = legacyHookDecode(bytes, "utf-8").replace(/\r\n?/g, "\n");
   if (text.includes("\0")) throw createDamagedFileError();
   const { data: rows, errors } = Papa.parse(text, {
     delimiter: findDelimiter(text),

@@ -1,11 +1,10 @@
 import { createCandidate, createReading } from "./createReading";
 import { buildLabelledRows, createCaptionFinder, isAmountLike } from "./layout/buildLabelledRows";
 import { buildLines } from "./layout/buildLines";
-import { listDatePassages } from "./layout/listDatePassages";
+import { readPageDates } from "./layout/readPageDates";
 import { mergeBoundingBoxes } from "./pageGeometry";
-import { readDocumentDates } from "./readDocumentDates";
 import { readReport } from "./report/readReport";
-import { readStub } from "./stub/readStub";
+import { readStubs } from "./stub/readStubs";
 import { parseFigureText } from "./values/parseFigures";
 import { proposeDocType } from "./vocabulary/documentLabels";
 
@@ -78,7 +77,9 @@ function readFindings(layouts, request) {
   );
   for (const docType of knownType ? [knownType] : ["payStub", "salesReport"]) {
     const result =
-      docType === "payStub" ? readStub(layouts) : readReport(layouts, { ...request, docType });
+      docType === "payStub"
+        ? readStubs(layouts, request.period)
+        : readReport(layouts, { ...request, docType });
     if (knownType || result.findings.length > 0) return { ...result, docType };
   }
   return { findings: [], docType: "other" };
@@ -91,7 +92,7 @@ function readFindings(layouts, request) {
  */
 export function readPages(pages, { docType = null, period = null, options = {} } = {}) {
   const layouts = pages.map(buildLayout);
-  const dates = readDocumentDates(layouts.flatMap(listDatePassages), options.dateOrder);
+  const dates = readPageDates(layouts, options.dateOrder);
   const referenceDate = dates.periodEnd ?? period?.endDate;
   const result = readFindings(layouts, { docType, period, options, referenceDate });
   const { checks = [], fields = {} } = result;
@@ -105,6 +106,7 @@ export function readPages(pages, { docType = null, period = null, options = {} }
     periodStart: dates.periodStart ?? fields.periodStart ?? null,
     periodEnd: dates.periodEnd ?? fields.periodEnd ?? null,
     payDate: dates.payDate,
+    ...result.dates,
     candidates: findings.map((finding) => convertToCandidate(finding, findings)),
     checks: checks.map(({ finding, ...check }) => ({
       ...check,

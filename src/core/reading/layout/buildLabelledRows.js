@@ -56,8 +56,9 @@ function attachOffsetFigures(rows) {
       if (!label || label.right > figure.left || figures.at(-1)?.right > figure.left)
         return Infinity;
       const offset = Math.abs(getVerticalDistance(label, figure));
-      const isFree = figures.every((other) => other.role);
-      return isFree && offset < MAX_BASELINE_OFFSET ? offset : Infinity;
+      const hasValue = figures.some((other) => !other.role);
+      const cost = hasValue ? offset * 1.25 : offset;
+      return cost < MAX_BASELINE_OFFSET ? cost : Infinity;
     });
     labelRow?.figures.push(...figureRow.figures.splice(0));
   }

@@ -3,10 +3,15 @@ import { rotatePoint } from "../pageGeometry";
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const TILT_SEARCH = { limit: 15 * RADIANS_PER_DEGREE, stepCount: 75 };
-const SLOPE_SEARCH = { limit: 2 * RADIANS_PER_DEGREE, stepCount: 10 };
-const SHEAR_SEARCH = { limit: 5 * RADIANS_PER_DEGREE, stepCount: 15 };
-// The change of slope across the whole text, caused by a camera that is not parallel to the page.
-const KEYSTONE_SEARCH = { limit: 0.12, stepCount: 12 };
+// Keystone is the change of slope across the text, from a camera that is not parallel to the page.
+const ROW_SEARCHES = {
+  slope: { limit: 3.6 * RADIANS_PER_DEGREE, stepCount: 12 },
+  keystone: { limit: 0.18, stepCount: 9 },
+};
+const COLUMN_SEARCHES = {
+  slope: { limit: 4.8 * RADIANS_PER_DEGREE, stepCount: 4 },
+  keystone: { limit: 0.18, stepCount: 3 },
+};
 // In text heights.
 const ALIGNMENT_TOLERANCE = 0.35;
 // A correction at the search limit must beat no correction by this share of the score.
@@ -32,6 +37,14 @@ function findBestParameter({ limit, stepCount }, getScore) {
     if (score > best.score) best = { value, score };
   }
   return best;
+}
+
+// Returns [slope, keystone]. The best value of each depends on the other, so all pairs are tried.
+function fitParameters(searches, getScore) {
+  const fitSlope = (keystone) =>
+    findBestParameter(searches.slope, (slope) => getScore(slope, keystone));
+  const keystone = findBestParameter(searches.keystone, (value) => fitSlope(value).score).value;
+  return [fitSlope(keystone).value, keystone];
 }
 
 function getTolerance(boxes) {
@@ -80,18 +93,12 @@ function removePerspective(boxes) {
   const getY = ({ x, y }, slope, keystone) => y - x * (slope + (keystone * y) / extent);
   const getX = ({ x, y }, shear, keystone) => x - y * (shear + (keystone * x) / extent);
 
-  const fitParameters = (search, getScore) => {
-    const fitSlope = (keystone) => findBestParameter(search, (slope) => getScore(slope, keystone));
-    const initialSlope = fitSlope(0).value;
-    const keystone = findBestParameter(KEYSTONE_SEARCH, (value) => getScore(initialSlope, value));
-    return [fitSlope(keystone.value).value, keystone.value];
-  };
-  const rowParameters = fitParameters(SLOPE_SEARCH, (slope, keystone) => {
+  const rowParameters = fitParameters(ROW_SEARCHES, (slope, keystone) => {
     const rowCoordinates = boxes.map((box) => getY(box, slope, keystone));
     return scoreAlignment(rowCoordinates, tolerance);
   });
-  const columnParameters = fitParameters(SHEAR_SEARCH, (shear, keystone) =>
-    scoreColumns(boxes, (box) => getX(box, shear, keystone), tolerance),
+  const columnParameters = fitParameters(COLUMN_SEARCHES, (shear, keystone) =>
+    scoreColumns(boxes, (box) => getX(box, shear, keystone), tolerance * 2),
   );
   return boxes.map((box) => ({
     ...box,

@@ -31,6 +31,13 @@ export function splitHeaderCell(cell) {
   }));
 }
 
+// Returns the role of a label that is only a column name ("Hours", "This period").
+export function findColumnRole(label) {
+  const columns = label ? splitHeaderCell(label) : [];
+  const isTotal = /total|gross|earn|work/i.test(label?.text);
+  return columns.length === 1 && isFigureColumn(columns[0]) && !isTotal ? columns[0].role : null;
+}
+
 // A group header such as "Year to date" spans a run of columns that ends with an amount.
 function applyGroupHeaders(columns, groupHeaders) {
   const runs = [[]];
@@ -63,6 +70,8 @@ function mergeHeaderLines(upperCells, lowerCells) {
     if (yearColumn) return [{ ...cell, role: "yearToDate" }];
     return merged.length === 1 && isFigureColumn(merged[0]) ? merged : splitHeaderCell(cell);
   });
+
+  if (!stackedColumns.some(isFigureColumn)) return stackedColumns;
 
   const countAmounts = (columns) => columns.slice(1).filter(isAmountColumn).length;
   const upperColumns = upperCells.flatMap(splitHeaderCell);

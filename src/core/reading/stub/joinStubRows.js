@@ -2,7 +2,7 @@
 import { findMinimum, getVerticalDistance, MAX_WRAP_DISTANCE, mergeCells } from "../layout/cells";
 import { getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule } from "../vocabulary/stubLabels";
-import { isFigureColumn, splitHeaderCell } from "./findStubHeaders";
+import { findColumnRole, splitHeaderCell } from "./findStubHeaders";
 
 // In text heights.
 const MAX_DETAIL_DISTANCE = 3.6;
@@ -15,13 +15,6 @@ function findOwnKind(label) {
 
 function isHeading({ label }) {
   return findSection(label.text) !== null || splitHeaderCell(label)[0].role === "label";
-}
-
-// Returns the role of a label that is only a column name ("Hours", "This period").
-function findDetailRole(label) {
-  const columns = label ? splitHeaderCell(label) : [];
-  const isTotal = /total|gross|earn|work/i.test(label?.text);
-  return columns.length === 1 && isFigureColumn(columns[0]) && !isTotal ? columns[0].role : null;
 }
 
 function joinWrappedLabels(rows, headers) {
@@ -62,8 +55,7 @@ function joinWrappedLabels(rows, headers) {
         ),
     );
     const isTight = getDistance(row) < rowSpacing * 0.88;
-    const areBothComplete =
-      findStubRule(fragment.label.text) && findOwnKind(fragment.label) && findOwnKind(row.label);
+    const areBothComplete = findOwnKind(fragment.label) && findOwnKind(row.label);
     if (isTight || !areBothComplete) {
       row.label = joinLabels(row);
       fragment.label = null;
@@ -75,7 +67,7 @@ function joinWrappedLabels(rows, headers) {
 function joinDetailLines(rows, findCaption) {
   const parentRows = [];
   for (const row of rows) {
-    const labelRole = findDetailRole(row.label);
+    const labelRole = findColumnRole(row.label);
     if (row.label && !labelRole) parentRows.push({ row, lastCell: row.label });
     if ((row.label && !labelRole) || (!row.label && row.figures.length === 0)) continue;
 
@@ -92,13 +84,15 @@ function joinDetailLines(rows, findCaption) {
     const isForeignCaption = (caption) =>
       caption &&
       caption.centerY < firstCell.centerY &&
-      !findDetailRole(caption) &&
+      !findColumnRole(caption) &&
       getHorizontalGap(caption, parent.row.label) >= 0;
-    if (captions.some(isForeignCaption)) continue;
+    const hasAmount = ({ figures }) => figures.some(({ role }) => !role);
+    const isSecondAmount = !labelRole && hasAmount(row) && hasAmount(parent.row);
+    if (isSecondAmount || captions.some(isForeignCaption)) continue;
 
     parent.lastCell = firstCell;
     row.figures.splice(0).forEach((figure, index) => {
-      figure.role ??= labelRole ?? findDetailRole(captions[index]);
+      figure.role ??= labelRole ?? findColumnRole(captions[index]);
       parent.row.figures.push(figure);
     });
     row.label = null;

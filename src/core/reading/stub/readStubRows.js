@@ -1,5 +1,5 @@
 import { isAmountLike } from "../layout/buildLabelledRows";
-import { getVerticalDistance, mergeCells } from "../layout/cells";
+import { findCellAbove, getVerticalDistance, mergeCells } from "../layout/cells";
 import { getCenterX, getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule, isYearToDate } from "../vocabulary/stubLabels";
 import { assignFigureRoles } from "./assignFigureRoles";
@@ -26,6 +26,10 @@ import { joinStubRows } from "./joinStubRows";
 
 // In text heights.
 const MAX_HEADER_OVERHANG = 4;
+const MAX_MARGIN_HEADING_GAP = 6;
+const MAX_HEADING_DISTANCE = 3;
+const MAX_COLUMN_CAPTION_DISTANCE = 10;
+const PAY_ROW_KINDS = ["paidHourly", "paidCommission"];
 
 const isAbove = (upper, lower) => getVerticalDistance(upper, lower) > 0.5;
 
@@ -68,7 +72,9 @@ function findRowHeading({ label, figures }, headings, columns) {
     );
   const coversRow = (heading) => {
     if (heading.section === "yearToDate") return getHorizontalGap(heading, label) < 0;
-    const isInMargin = heading.right < label.left && label.left - heading.right < label.height * 6;
+    const isInMargin =
+      heading.right < label.left &&
+      label.left - heading.right < label.height * MAX_MARGIN_HEADING_GAP;
     return (
       (isInMargin && heading.isFirstInLine) ||
       (getHorizontalGap(heading, span) < 0 && !isColumnName(heading))
@@ -91,18 +97,25 @@ function extendLabel({ label, precedingText }, headers) {
   return isExtended ? mergeCells([precedingText, label]) : label;
 }
 
+// An app prints a section's total beside its heading; on paper, the total follows the rows.
+function isSectionHeading({ label, figures }, index, rows) {
+  const section = label && findSection(label.text);
+  if (!section || figures.length === 0) return Boolean(section);
+  if (figures.length > 1 || section === "yearToDate") return false;
+  const isPayRow = (row) =>
+    row.label &&
+    row.figures.length > 0 &&
+    PAY_ROW_KINDS.includes(findStubRule(row.label.text)?.kind);
+  return section !== "earnings" || !rows.slice(0, index).some(isPayRow);
+}
+
 function readTableRows(rows, headers, lines) {
   const firstCells = new Set(lines.map((line) => line.cells[0]));
-  const headings = rows
-    .filter(({ label, figures }) => label && figures.length <= 1 && findSection(label.text))
-    .filter(
-      ({ label, figures }) => figures.length === 0 || findSection(label.text) !== "yearToDate",
-    )
-    .map(({ label }) => ({
-      ...label,
-      section: findSection(label.text),
-      isFirstInLine: firstCells.has(label),
-    }));
+  const headings = rows.filter(isSectionHeading).map(({ label }) => ({
+    ...label,
+    section: findSection(label.text),
+    isFirstInLine: firstCells.has(label),
+  }));
   const closedTables = new Set();
 
   return rows
@@ -118,34 +131,53 @@ function readTableRows(rows, headers, lines) {
       const startsEarnings =
         rateColumn &&
         columns.some(({ role }) => role === "hours") &&
-        (!heading || (heading.section !== "mixed" && getVerticalDistance(heading, rateColumn) > 3));
+        (!heading ||
+          (heading.section !== "mixed" &&
+            getVerticalDistance(heading, rateColumn) > MAX_HEADING_DISTANCE));
       const table = startsEarnings ? rateColumn : heading;
       const section = startsEarnings ? "earnings" : (heading?.section ?? null);
       const isClosed = closedTables.has(table);
-      // The earnings end at their total, unless the total is the heading itself.
+      // The earnings end at a tax or at their total, unless the total is the heading itself.
       const isTotal = rule?.kind === "paidGross" && !roles.rate && isAbove(table ?? label, label);
-      if (section === "earnings" && isTotal) closedTables.add(table);
+      if (section === "earnings" && (isTotal || rule?.isTax)) closedTables.add(table);
       return { label, rule, table, section: isClosed ? null : section, ...roles };
     });
 }
 
-// Reads figures by the label above them, as in a footer of totals.
+// Reads figures by the label above them: a footer of totals, or a table with pay types as columns.
 function readCaptionRows(rows, findCaption) {
-  return rows.flatMap(({ label, figures }) => {
-    const isCurrentRow = label && splitHeaderCell(label)[0].role === "current";
-    const hasOwnLabel =
-      label && (figures.length < 3 || findStubRule(label.text)?.kind || isYearToDate(label.text));
-    if (hasOwnLabel && !isCurrentRow) return [];
-    return figures.flatMap((figure) => {
-      const caption = findCaption(figure, findStubRule);
-      const rule = caption && findStubRule(caption.text);
-      const isUsable =
-        rule?.kind &&
-        (!label || isCurrentRow || rule.kind === "paidGross") &&
-        (!figure.role || figure.role === "hours");
-      return isUsable ? [{ label: caption, rule, section: "caption", amount: figure }] : [];
-    });
+  const texts = rows.filter(({ figures }) => figures.length === 0).map(({ label }) => label);
+  const createRow = (caption, figures) => ({
+    label: caption,
+    rule: caption && findStubRule(caption.text),
+    section: "caption",
+    ...figures,
   });
+
+  return rows
+    .flatMap(({ label, figures }) => {
+      const plainFigures = figures.filter(({ role }) => !role || role === "hours");
+      const field = { current: "amount", amount: "amount", hours: "hours" }[findColumnRole(label)];
+      if (field && figures.length > 1) {
+        return plainFigures.map((figure) =>
+          createRow(
+            findCaption(figure, findStubRule) ??
+              findCellAbove(figure, texts, MAX_COLUMN_CAPTION_DISTANCE),
+            { [field]: figure },
+          ),
+        );
+      }
+      // Stray text, such as an address, can share the line of a footer.
+      const hasOwnLabel =
+        label && (figures.length < 3 || findStubRule(label.text)?.kind || isYearToDate(label.text));
+      if (hasOwnLabel) return [];
+      return plainFigures
+        .map((figure) =>
+          createRow(findCaption(figure, findStubRule), { [figure.role ?? "amount"]: figure }),
+        )
+        .filter(({ rule }) => !label || rule?.kind === "paidGross");
+    })
+    .filter(({ rule }) => rule?.kind);
 }
 
 /** @returns {StubRow[]} */

@@ -96,7 +96,7 @@ export function findTables(grid) {
   const isHeaderRow = (cells, _, table) =>
     scoreHeader(removeDuplicates(cells), findRules) >= (table?.rows.length ? 2 : 1);
   const result = splitTables(grid, isHeaderRow);
-  if (result.tables.length > 0 || grid.length === 0) return result;
+  if (result.tables.length > 0 || !grid.some((cells) => cells.some(isValueCell))) return result;
 
   const headerIndex = findUnknownHeaderIndex(grid);
   if (headerIndex >= 0) return splitTables(grid, (_, index) => index === headerIndex);

@@ -3,6 +3,8 @@ import { parseCents } from "../../../helpers/money";
 import { parseCount } from "../../../helpers/numbers";
 
 const BLANK_PATTERN = /^\$?\s*[-–—]*$/;
+const PLAIN_MONEY_PATTERN = /^\$?\d+\.\d\d$/;
+const EXPONENT_PATTERN = /^-?\d(\.\d+)?e[-+]\d+$/i;
 const SUBCENT_PATTERN = /(\.\d\d)(\d+)/;
 const WORDED_DURATION_PATTERN =
   /^(?:([\d.:]+) ?h(?:ours?|rs?)?\.?)?,? ?(?:(\d+) ?m(?:in(?:ute)?s?)?)?$/i;
@@ -41,7 +43,11 @@ const PARSERS_BY_UNIT = {
 
 // Returns cents for the "money" unit, a quantity for the others, and null for unparsable `text`.
 export function parseCellValue(text, unit, decimalSeparator = ".") {
-  const ungroupedText = text.replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, "");
+  if (unit === "money" && decimalSeparator === "." && PLAIN_MONEY_PATTERN.test(text))
+    return parseCents(text);
+  const ungroupedText = text
+    .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, "")
+    .replace(EXPONENT_PATTERN, (number) => Number(number).toFixed(6));
   const swapSeparator = (separator) => (separator === "," ? "." : ",");
   return PARSERS_BY_UNIT[unit](
     decimalSeparator === "." ? ungroupedText : ungroupedText.replace(/[.,]/g, swapSeparator),

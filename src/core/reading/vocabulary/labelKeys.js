@@ -4,12 +4,41 @@ function foldLookalikes(text) {
   return text.replace(/[l1]/g, "i").replaceAll("0", "o").replaceAll("rn", "m");
 }
 
-export function createLabelKey(label) {
-  const words = label.toLowerCase().replaceAll("#", "no").replaceAll("%", "pct");
-  return foldLookalikes(words.replaceAll("&", "and").replace(/[^a-z0-9]/g, ""));
+// Long enough that one wrong letter inside them makes no other word.
+const LONG_WORDS = [
+  "earning",
+  "commission",
+  "overtime",
+  "regular",
+  "deduction",
+  "service",
+  "product",
+  "current",
+  "guarantee",
+  "vacation",
+].map(foldLookalikes);
+
+// Matches `word` with one inner letter replaced, missing or added.
+function createMisspellingSource(word) {
+  const indexes = [...word.slice(2)].map((_, index) => index + 1);
+  return indexes
+    .map((index) => `${word.slice(0, index)}.?${word[index]}?${word.slice(index + 1)}`)
+    .join("|");
 }
 
-// Compiles a pattern for keys from regular expression `alternatives`, which cannot use {n,m}.
+const LONG_WORD_PATTERN = new RegExp(
+  LONG_WORDS.map((word) => `(${createMisspellingSource(word)})`).join("|"),
+  "g",
+);
+
+export function createLabelKey(label) {
+  const words = label.toLowerCase().replaceAll("#", "no").replaceAll("%", "pct");
+  const key = foldLookalikes(words.replaceAll("&", "and").replace(/[^a-z0-9]/g, ""));
+  return key.replace(LONG_WORD_PATTERN, (_, ...groups) => LONG_WORDS[groups.findIndex(Boolean)]);
+}
+
+// Compiles a pattern for keys from regular expression `alternatives`. Spaces in them are ignored,
+// and they cannot use counted repetition, because digits are folded too.
 export function matchAnywhere(...alternatives) {
   return new RegExp(foldLookalikes(alternatives.join("|").replaceAll(" ", "")));
 }

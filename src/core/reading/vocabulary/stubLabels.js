@@ -5,6 +5,7 @@ const TIPS = "(?:tip(?!ped|end|le)|gratuit|grats?$)";
 const GROSS_PREFIX = "(?:your|this (?:pay )?period|current|period|total)*";
 const GROSS_SUFFIX = "(?:total|this (?:pay )?(?:period|check)|current|for (?:the )?period)?";
 
+export const HOURS_LABEL_PATTERN = matchAnywhere("(hours|hrs) (worked|used|paid)?$");
 export const RATE_LABEL_PATTERN = matchAnywhere("rate (of pay)?$", "per hour$");
 const YEAR_TO_DATE_PATTERN = matchAnywhere(YEAR);
 
@@ -35,11 +36,28 @@ const STUB_LABEL_RULES = [
     ),
   },
   { kind: null, pattern: matchAnywhere("^net(?!.*comm)|net (pay|amount|check)|take home") },
-  { kind: null, pattern: matchAnywhere("tax(?!.*(tip|reimb))|withh|fica|medicare|social sec") },
+  { kind: null, pattern: matchAnywhere("^(?!.*(tip|reimb|bonus)).*(taxable|subject to)") },
+  {
+    kind: null,
+    isTax: true,
+    pattern: matchAnywhere("tax(?!ab|ed)|withh|fica|medicare|soc(ial)? sec|oasdi"),
+  },
   { kind: null, pattern: matchAnywhere("401k|deposit|checking|savings|check amount|insurance") },
-  { kind: null, pattern: matchAnywhere("tip (credit(?!.*(adj|make))|allocated)|allocated tip") },
-  { kind: null, pattern: matchAnywhere(`${TIPS}.*fee`, "^subtotal$", "commissionable") },
-  { kind: null, pattern: matchWhole("(?!.*(comm|bonus|incentive)).*(sales|revenue|sold)(total)?") },
+  {
+    kind: null,
+    pattern: matchAnywhere("tip (credit(?!card|.*(adj|make))|allocated)|allocated tip"),
+  },
+  { kind: null, pattern: matchAnywhere(`${TIPS}(?!.*(after|less|net of)).*fee`) },
+  { kind: null, pattern: matchAnywhere("^subtotal$", "commission (able|base|basis)") },
+  {
+    kind: null,
+    isSales: true,
+    pattern: matchWhole("(?!.*(comm|bonus|incentive)).*(sales|revenue|sold)(total)?"),
+  },
+  {
+    kind: "paidCommission",
+    pattern: matchAnywhere("comm.*(after|less|net of|(?<!rec)over(?!time)|above|in excess)"),
+  },
   {
     kind: "paidFee",
     pattern: matchAnywhere(
@@ -59,7 +77,7 @@ const STUB_LABEL_RULES = [
   {
     kind: "paidDraw",
     pattern: matchAnywhere(
-      "(?<!with)draw|guar(antee|$|pay)|top up|true up",
+      "(?<!with)draw|guar(antee|$|pay)|top up|true up|comm(ission)? advance",
       "^make up (pay)?$|(wage|credit|hourly|min(imum)?) make up",
       "min(imum)? wa?ge? (adj|supp|diff)",
     ),
@@ -78,7 +96,7 @@ const STUB_LABEL_RULES = [
   },
   {
     kind: "paidTips",
-    pattern: matchAnywhere(`^(?=.*${TIPS}).*(card|cc|cred|charge|non cash|check|owed)`),
+    pattern: matchAnywhere(`^(?=.*${TIPS}).*(card|cc|cred|charge|non cash|paycheck|owed)`),
   },
   { kind: "paidCashTips", pattern: matchAnywhere(`^(?=.*${TIPS}).*(cash|report|rptd?|declar)`) },
   { kind: "paidTips", pattern: matchAnywhere(TIPS) },

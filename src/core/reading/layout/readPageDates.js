@@ -1,3 +1,4 @@
+import { readDocumentDates } from "../readDocumentDates";
 import { RANGE_WORD_PATTERN } from "../values/parseDates";
 import { findDateRule } from "../vocabulary/documentLabels";
 import { findCellBelow, mergeCells } from "./cells";
@@ -6,7 +7,7 @@ import { findCellBelow, mergeCells } from "./cells";
 const MAX_WRAPPED_RANGE_DISTANCE = 2;
 
 // Returns the page's dates as passages for readDocumentDates, each with the label beside or above it.
-export function listDatePassages({ lines, findCaption }) {
+function listDatePassages({ lines, findCaption }) {
   const cells = lines.flatMap((line) => line.cells);
   const findDateCaption = (cell) => {
     const caption = findCaption(cell, findDateRule);
@@ -43,4 +44,8 @@ export function listDatePassages({ lines, findCaption }) {
       return { text: `${label} ${text}`, caption: caption?.text };
     });
   });
+}
+
+export function readPageDates(layouts, dateOrder) {
+  return readDocumentDates(layouts.flatMap(listDatePassages), dateOrder);
 }
