@@ -3,12 +3,7 @@ import { findCellAbove, getVerticalDistance, mergeCells } from "../layout/cells"
 import { getCenterX, getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule, isYearToDate } from "../vocabulary/stubLabels";
 import { assignFigureRoles } from "./assignFigureRoles";
-import {
-  findStubHeaders,
-  isAmountColumn,
-  isFigureColumn,
-  splitHeaderCell,
-} from "./findStubHeaders";
+import { findColumnRole, findStubHeaders, isAmountColumn, isFigureColumn } from "./findStubHeaders";
 import { joinStubRows } from "./joinStubRows";
 
 /**
