@@ -1,13 +1,15 @@
 import { createRandom } from "./createRandom";
 import { createPayRecord, createWorkRecord } from "./createRecords";
+import irregularReports from "./layouts/irregularReports";
+import irregularStubs from "./layouts/irregularStubs";
 import payrollStubs from "./layouts/payrollStubs";
 import salesReports from "./layouts/salesReports";
 import salonStubs from "./layouts/salonStubs";
 import timecards from "./layouts/timecards";
 
 const LAYOUTS_BY_TYPE = {
-  payStub: { ...payrollStubs, ...salonStubs },
-  salesReport: salesReports,
+  payStub: { ...payrollStubs, ...salonStubs, ...irregularStubs },
+  salesReport: { ...salesReports, ...irregularReports },
   schedule: timecards,
 };
 

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { sumWork } from "../createRecords";
 import { startReport } from "./salesReports";
 
 export const formatClockOut = (hours) =>
@@ -46,4 +47,33 @@ function drawShiftsWithoutTotal(work, random) {
   return { sheet, expect: work.listExpected(["hours"], work.days) };
 }
 
-export default { drawPunchTable, drawShiftsWithoutTotal };
+function drawWeeklySubtotals(work, random) {
+  const sheet = startReport(work, random, "Time Clock Report");
+  const colleague = work.staff.find(({ name }) => name !== work.staffName);
+  for (const { name, days, hours } of [colleague, work.total]) {
+    const rows = [days.slice(0, 4), days.slice(4)].flatMap((week, index) => [
+      ...week.map((day) => [
+        dayjs(day.date).format("dddd"),
+        work.formatDate(day.date),
+        "9:30 AM",
+        formatClockOut(day.hours),
+        day.hours.toFixed(2),
+      ]),
+      [`Week ${index + 1} Total`, "", "", "", sumWork(week).hours.toFixed(2)],
+    ]);
+    sheet.addText(`Employee: ${name}`, { isBold: true });
+    sheet.addTable(
+      [260, 220, 180, 180, 180],
+      [
+        ["Day", "Date", "Time In", "Time Out", "Hrs"],
+        ...rows,
+        ["Period Total", "", "", "", hours.toFixed(2)],
+      ],
+      { textColumnCount: 2 },
+    );
+    sheet.addGap();
+  }
+  return { sheet, expect: work.listExpected(["hours"]) };
+}
+
+export default { drawPunchTable, drawShiftsWithoutTotal, drawWeeklySubtotals };

@@ -7,6 +7,8 @@ const MIN_COLUMN_GAP = 1;
 const MAX_WORD_GAP = 1.75;
 const MAX_SPLIT_PHRASE_GAP = 0.4;
 const MAX_WORD_LENGTH = 10;
+// "Peri0d", "t0", "0f": a zero in a word would join the figure or date that follows it.
+const ZERO_IN_WORD_PATTERN = /(?<=[a-z]{2})0(?=[a-z])|(?<=(?:^|[^a-z])t)0|(?<=^|[ %])0(?=[fn])/gi;
 
 function findMedian(values) {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
@@ -71,7 +73,7 @@ export function buildLines(page) {
   const boxes = straightBoxes
     .map((box) => ({
       ...box,
-      text: box.text.normalize("NFKC").trim(),
+      text: box.text.normalize("NFKC").trim().replace(ZERO_IN_WORD_PATTERN, "o"),
       height: Math.max(box.height, minimumHeight),
       pageNumber: page.pageNumber,
     }))
