@@ -37,6 +37,7 @@ export const ENTRY_DEFAULTS = {
   amountCents: null,
   quantity: null,
   date: null,
+  throughDate: null,
   sourceId: null,
   confirmed: true,
   candidateId: null,

@@ -61,6 +61,7 @@
  * @property {number|null} amountCents
  * @property {number|null} quantity
  * @property {string|null} date null for a period total. Paid kinds are undated.
+ * @property {string|null} throughDate The last day of a total that spans several days.
  * @property {string|null} sourceId
  * @property {boolean} confirmed
  * @property {string|null} candidateId
@@ -68,7 +69,7 @@
  * @property {number|null} rateCents The entry's own hourly rate.
  * @property {number|null} ratePct The entry's own commission rate.
  * @property {"service"|"retail"|null} commissionType Only on paidCommission.
- * @property {string} originId A source's id, "typedLog", "typedTotal" or "typedStub:<uuid>".
+ * @property {string} originId A source's id, a value of ORIGIN_IDS or "typedStub:<uuid>".
  * @property {string[]|null} crossCheckOf null when the entry counts. Otherwise the origins that count
  *   instead: a work entry is then a cross-check, and a paid entry belongs to a replaced stub.
  * @property {boolean} copiedFromStub A work entry created by "Use the stub's figure".

@@ -18,7 +18,7 @@ export class ValidationError extends UserFacingError {
 
 export class CancellationError extends Error {
   constructor() {
-    super("The operation was cancelled through its AbortSignal");
+    super("The user cancelled the operation");
     this.name = "CancellationError";
   }
 }
@@ -34,4 +34,22 @@ export function throwIfCancelled(signal) {
 
 export function getUserMessage(error, fallbackMessage) {
   return error instanceof UserFacingError ? error.message : fallbackMessage;
+}
+
+export async function withUserMessage(promise, message) {
+  try {
+    return await promise;
+  } catch (cause) {
+    throw cause instanceof UserFacingError ? cause : new UserFacingError(message, { cause });
+  }
+}
+
+// Stops waiting for work that cannot itself be interrupted.
+export function raceWithSignal(promise, signal) {
+  const cancellation = new Promise((resolve, reject) => {
+    const rejectAsCancelled = () => reject(new CancellationError());
+    if (signal?.aborted) rejectAsCancelled();
+    signal?.addEventListener("abort", rejectAsCancelled);
+  });
+  return Promise.race([promise, cancellation]);
 }

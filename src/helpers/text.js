@@ -6,3 +6,7 @@ export function formatList(phrases) {
 export function capitalizeFirst(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function lowercaseFirst(text) {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}

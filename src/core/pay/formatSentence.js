@@ -2,10 +2,17 @@ import { formatHours } from "../../helpers/hours";
 import { formatCents, groupThousands } from "../../helpers/money";
 import { formatPercent } from "../../helpers/numbers";
 
+// An unrounded intermediate amount keeps up to two digits beyond the cent.
+function formatUnroundedCents(cents) {
+  const [wholeCents, fractionDigits] = cents.toFixed(2).split(".");
+  return formatCents(Number(wholeCents)) + fractionDigits.replace(/0+$/, "");
+}
+
 const FORMATTERS_BY_UNIT = {
-  money: formatCents,
+  money: formatUnroundedCents,
   hours: formatHours,
   percent: formatPercent,
+  share: (percent) => `${percent.toFixed(1)}%`,
   count: groupThousands,
 };
 
