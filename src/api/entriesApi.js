@@ -2,7 +2,6 @@ import {
   createPlaceholders,
   deleteRecord,
   insertRecords,
-  selectRecordById,
   selectRecords,
   updateRecord,
 } from "./tables";
@@ -15,8 +14,6 @@ const entriesApi = {
       `WHERE periodId IN ${createPlaceholders(periodIds)} ORDER BY date, rowid`,
       periodIds,
     ),
-
-  getEntry: (connection, entryId) => selectRecordById(connection, "entries", entryId),
 
   insertEntries: (connection, entries) => insertRecords(connection, "entries", entries),
 

@@ -14,14 +14,6 @@ const periodsApi = {
       limit,
     ]),
 
-  listOverlappingPeriods: (connection, { startDate, endDate }) =>
-    selectRecords(
-      connection,
-      "payPeriods",
-      "WHERE startDate <= ? AND endDate >= ? ORDER BY startDate",
-      [endDate, startDate],
-    ),
-
   async countPeriods(connection) {
     const [row] = await connection.getAllAsync(
       "SELECT COUNT(*) AS periodCount FROM payPeriods",

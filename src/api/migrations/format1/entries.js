@@ -6,6 +6,7 @@ CREATE TABLE entries (
   amountCents INTEGER,
   quantity REAL,
   date TEXT CHECK (date IS date(date)),
+  throughDate TEXT CHECK (throughDate IS date(throughDate)),
   sourceId TEXT REFERENCES sourceDocuments (id) ON DELETE CASCADE,
   confirmed BOOLEAN NOT NULL,
   candidateId TEXT REFERENCES ocrCandidates (id) ON DELETE SET NULL,

@@ -1,0 +1,19 @@
+import maintenanceApi from "../../api/maintenanceApi";
+
+// The rows are already gone, so a file that cannot be deleted now is swept at the next launch.
+export async function deleteFiles({ files }, paths) {
+  await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
+}
+
+export async function purgeDeletedData(services, paths) {
+  await deleteFiles(services, paths);
+  await services.database.read(maintenanceApi.truncateWriteAheadLog);
+}
+
+export async function sweepUnreferencedFiles({ database, files }) {
+  const referencedPaths = new Set(await database.read(maintenanceApi.listReferencedPaths));
+  for (const path of await files.listPaths("sources")) {
+    if (!referencedPaths.has(path)) await files.deleteFile(path);
+  }
+  await files.clearCache();
+}

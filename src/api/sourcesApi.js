@@ -1,0 +1,36 @@
+import {
+  deleteRecord,
+  insertRecords,
+  selectRecordById,
+  selectRecords,
+  updateRecord,
+} from "./tables";
+
+const sourcesApi = {
+  listSources: (connection, periodId) =>
+    selectRecords(connection, "sourceDocuments", "WHERE periodId = ? ORDER BY importedAt", [
+      periodId,
+    ]),
+
+  listSourcesByDigest: (connection, sha256) =>
+    selectRecords(connection, "sourceDocuments", "WHERE sha256 = ?", [sha256]),
+
+  getSource: (connection, sourceId) => selectRecordById(connection, "sourceDocuments", sourceId),
+
+  insertSource: (connection, source) => insertRecords(connection, "sourceDocuments", [source]),
+
+  updateSource: (connection, sourceId, changes) =>
+    updateRecord(connection, "sourceDocuments", sourceId, changes),
+
+  deleteSource: (connection, sourceId) => deleteRecord(connection, "sourceDocuments", sourceId),
+
+  listPages: (connection, sourceId) =>
+    selectRecords(connection, "sourcePages", "WHERE sourceId = ? ORDER BY pageNumber", [sourceId]),
+
+  async replacePages(connection, sourceId, pages) {
+    await connection.runAsync("DELETE FROM sourcePages WHERE sourceId = ?", [sourceId]);
+    await insertRecords(connection, "sourcePages", pages);
+  },
+};
+
+export default sourcesApi;

@@ -1,0 +1,30 @@
+// The period's fields that decide which of a document's rows are read.
+export function getReadingDates({ startDate, endDate, commissionStartDate, commissionEndDate }) {
+  return { startDate, endDate, commissionStartDate, commissionEndDate };
+}
+
+export function wasReadForOtherDates(source, period) {
+  const { readingDates } = source.details;
+  if (source.docType === "payStub") return false;
+  return JSON.stringify(readingDates) !== JSON.stringify(getReadingDates(period));
+}
+
+// A report with dated rows is filtered by the period instead.
+export function isFromAnotherPeriod(source, period) {
+  const { periodStart, periodEnd } = source.details;
+  if (!periodEnd) return false;
+  const matchesDates = (startDate, endDate) =>
+    periodEnd === endDate && (periodStart ?? startDate) === startDate;
+  if (source.docType === "payStub") return !matchesDates(period.startDate, period.endDate);
+
+  const liesWithin = (startDate, endDate) =>
+    (periodStart ?? periodEnd) >= startDate && periodEnd <= endDate;
+  const liesWithinCommissionDates =
+    period.commissionStartDate !== null &&
+    liesWithin(period.commissionStartDate, period.commissionEndDate);
+  return (
+    !source.details.hasDatedRows &&
+    !liesWithin(period.startDate, period.endDate) &&
+    !liesWithinCommissionDates
+  );
+}
