@@ -1,0 +1,6 @@
+import Banner from "./Banner";
+
+// `action` is the result of useRunAction().
+export default function ActionError({ action }) {
+  return <Banner tone="danger" message={action.errorMessage} />;
+}
