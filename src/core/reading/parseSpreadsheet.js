@@ -16,8 +16,10 @@ import { formatDateParts } from "./values/parseDates";
 const DELIMITERS = ["\t", ";", "|", ","];
 const PREVIEW_LENGTH = 16_384;
 const PREVIEW_ROWS = 30;
-// The limit counts rows of figures; titles, headers and totals come on top.
-const MAX_PARSED_ROWS = LIMITS.maxSpreadsheetRows + PREVIEW_ROWS;
+// The header row does not count toward the limit.
+const MAX_ROWS = LIMITS.maxSpreadsheetRows + 1;
+// Parsing stops here. The margin keeps blank rows at the limit from hiding the rows after them.
+const MAX_PARSED_ROWS = MAX_ROWS + 1000;
 const SECONDS_PER_DAY = 86_400;
 const ZIP_SIGNATURE = [0x50, 0x4b];
 // A password-protected workbook is an OLE container instead of a ZIP archive.
@@ -25,8 +27,10 @@ const OLE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 const hasSignature = (bytes, signature) => signature.every((byte, index) => bytes[index] === byte);
 
-function checkRowCount(rowCount) {
-  if (rowCount <= MAX_PARSED_ROWS) return;
+const hasContent = (cells) => cells.some(Boolean);
+
+function checkRowCount({ rows }) {
+  if (!rows.slice(MAX_ROWS).some(hasContent)) return;
   throw new UserFacingError(
     `This file has more than ${formatCount(LIMITS.maxSpreadsheetRows, "row")}. ` +
       "Export a shorter range of dates.",
@@ -54,7 +58,7 @@ function parseDelimitedText(bytes) {
   const { data: rows, errors } = Papa.parse(text, {
     delimiter: findDelimiter(text),
     delimitersToGuess: ["\t", ";"],
-    preview: MAX_PARSED_ROWS + 1,
+    preview: MAX_PARSED_ROWS,
   });
   const quoteError = errors.find(({ type }) => type === "Quotes");
   if (quoteError) {
@@ -63,7 +67,6 @@ function parseDelimitedText(bytes) {
       { code: "damagedFile" },
     );
   }
-  checkRowCount(rows.length);
   for (const cells of rows) {
     for (let index = 0; index < cells.length; index += 1) cells[index] = cells[index].trim();
   }
@@ -99,7 +102,7 @@ function openWorkbook(bytes) {
     return XLSX.read(bytes, {
       type: "array",
       dense: true,
-      sheetRows: MAX_PARSED_ROWS + 1,
+      sheetRows: MAX_PARSED_ROWS,
       ...cellOptions,
     });
   } catch (error) {
@@ -115,7 +118,6 @@ function parseWorkbook(bytes) {
     const rows = Array.from(Sheets[name]["!data"] ?? [], (cells = []) =>
       Array.from(cells, (cell) => formatWorkbookCell(cell, date1904)),
     );
-    checkRowCount(rows.findLastIndex((cells) => cells.some(Boolean)) + 1);
     return { name, rows };
   });
 }
@@ -128,7 +130,8 @@ function parseWorkbook(bytes) {
 export function parseSpreadsheet(bytes, extension) {
   checkFileSize(bytes.length);
   const allSheets = extension === "xlsx" ? parseWorkbook(bytes) : parseDelimitedText(bytes);
-  const sheets = allSheets.filter(({ rows }) => rows.some((cells) => cells.some(Boolean)));
+  const sheets = allSheets.filter(({ rows }) => rows.some(hasContent));
   if (sheets.length === 0) throw createEmptyFileError();
+  sheets.forEach(checkRowCount);
   return { sheets };
 }

@@ -1,12 +1,15 @@
-import { findDateMatches, RANGE_WORD_PATTERN, resolveDate, splitDate } from "./values/parseDates";
+import {
+  expandShortRanges,
+  findDateMatches,
+  RANGE_WORD_PATTERN,
+  resolveDate,
+  splitDate,
+} from "./values/parseDates";
 import { findDateRule } from "./vocabulary/documentLabels";
-
-// "Jan 3 - 16, 2027"
-const SHORT_RANGE_PATTERN = /([a-z]{3,9}\.?) ?(\d\d?) ?[-–—] ?(\d\d?, ?\d{4})/gi;
 
 // Returns each date or date range in `text`, with the text that precedes it.
 function findDateGroups({ text, caption = "" }, dateOrder) {
-  const expandedText = text.replace(SHORT_RANGE_PATTERN, "$1 $2 - $1 $3");
+  const expandedText = expandShortRanges(text);
   const groups = [];
   let previousEnd = 0;
   for (const match of findDateMatches(expandedText)) {

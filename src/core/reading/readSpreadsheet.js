@@ -3,7 +3,7 @@ import { formatCount } from "../../helpers/numbers";
 import { createCandidate, createReading, formatValue, sumValues } from "./createReading";
 import { readGrid } from "./table/readGrid";
 
-function checkGroup({ kind, figures, totals, isFiltered }, value, unreadableCells) {
+function checkGroup({ kind, figures, totals, isFiltered, coversColumn }, value, unreadableCells) {
   const [firstCell, ...otherCells] = unreadableCells.filter((cell) => (cell.kind ?? kind) === kind);
   if (firstCell) {
     const suffix = ` The same goes for ${formatCount(otherCells.length, "more cell")}.`;
@@ -20,9 +20,6 @@ function checkGroup({ kind, figures, totals, isFiltered }, value, unreadableCell
     return { isConsistent: true, message: "The rows add up to the file's own total." };
   }
   const [total] = totals;
-  const coversColumn = figures.every(
-    ({ column }) => column === total?.column && column.role === kind,
-  );
   if (totals.length !== 1 || !total.value || isFiltered || !coversColumn) return null;
   const message =
     `The rows add up to ${formatValue(kind, value)}, ` +

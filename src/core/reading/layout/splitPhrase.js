@@ -1,4 +1,4 @@
-import { DATE_SOURCE } from "../values/parseDates";
+import { DATE_SOURCE, SHORT_RANGE_SOURCE } from "../values/parseDates";
 import { mergeCells, sliceCell } from "./cells";
 
 const TIME_SOURCE = "\\d{1,2}:\\d\\d(?::\\d\\d)? ?[ap]\\.?m?\\b\\.?";
@@ -8,10 +8,10 @@ const SIGN_SOURCE = "\\(?(?:(?<![a-z\\d])[-−–+] ?|[-−–](?=\\$))?(?:\\$ ?
 const DIGITS_SOURCE =
   "(?:\\d|(?<![a-z\\d.])\\.(?=\\d)|(?<![a-z])(?:S?[OIlB]|S)(?=[\\d,]*\\.[\\dO]))" +
   "(?:\\d|[.,:](?=\\d)|\\. (?=\\d\\d(?![\\d.,]))|, (?=\\d{3}\\.)" +
-  "|[.,]?(?!x|at|of|on)[a-z?]{1,2}(?=[.,]?\\d)|(?<=\\.\\d)[OISBl]\\b|\\.[OISBl]{2}\\b)*";
+  "|[.,]?(?!x|at|of|on)[a-z?]{1,2}(?=[.,]?\\d)|(?<=\\.\\d)[OISBl]\\b|O*\\.[OISBl]{2}\\b)*";
 const FIGURE_SOURCE = `${SIGN_SOURCE}${DIGITS_SOURCE}(?: ?%)?(?:\\)|-(?!\\S))?\\**`;
 const TOKEN_PATTERN = new RegExp(
-  `(${DATE_SOURCE})|(${TIME_SOURCE})|(${DURATION_SOURCE})` +
+  `(${SHORT_RANGE_SOURCE}|${DATE_SOURCE})|(${TIME_SOURCE})|(${DURATION_SOURCE})` +
     `|(?![-–( ]+(?:${DATE_SOURCE}|${TIME_SOURCE}))${FIGURE_SOURCE}`,
   "gi",
 );

@@ -48,7 +48,7 @@ function checkTotal({ kind, value }, rowFindings) {
 
 // Suggests the printed total of a kind's rows where there is one, and otherwise each row.
 function readGroup(group, summaryFindings, grid) {
-  const { kind, figures, isFiltered } = group;
+  const { kind, figures, isFiltered, coversColumn } = group;
   const [{ column }] = figures;
   const rowFindings = figures.map((figure) => createTableFinding(figure, group, grid));
   const summaries = summaryFindings.filter((finding) => finding.kind === kind);
@@ -62,7 +62,6 @@ function readGroup(group, summaryFindings, grid) {
     .filter(({ value }) => value)
     .map((total) => createTableFinding({ ...total, value: Math.abs(total.value) }, group, grid));
   const sum = sumValues(kind, rowFindings);
-  const coversColumn = figures.every((figure) => figure.column === column) && !group.isColumnShared;
   const ownTotals = [
     ...summaries.filter((finding) => !finding.isSalesUndivided || coversColumn),
     ...(coversColumn ? columnTotals : []),
@@ -96,13 +95,12 @@ export function readReport(layouts, request) {
     isSummaryLine,
   );
   const hasTable = grid.some(({ cells }) => cells.length > 0);
-  const { groups, fields } = readGrid(hasTable ? grid.map(({ texts }) => texts) : [], {
+  const { groups, figureRows, fields } = readGrid(hasTable ? grid.map(({ texts }) => texts) : [], {
     ...request,
     options: { ...options, decimalSeparator: "." },
   });
 
-  const tableRows = groups.flatMap(({ figures, totals }) => [...figures, ...totals]);
-  const tableCells = new Set(tableRows.flatMap(({ row }) => grid[row.rowNumber - 1].cells));
+  const tableCells = new Set(figureRows.flatMap(({ rowNumber }) => grid[rowNumber - 1].cells));
   const summaryFindings = readSummaryFigures(layouts, docType, tableCells);
   // A summary covers the rows that were left out too.
   const isPartial = fields.excludedRows?.some(({ reason }) =>

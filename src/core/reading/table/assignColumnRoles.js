@@ -1,4 +1,4 @@
-import { groupBy, removeDuplicates } from "../../../helpers/collections";
+import { groupBy, removeDuplicates, sumBy } from "../../../helpers/collections";
 import { getRoleUnit } from "../columnRoles";
 import { startsWithDate } from "../values/parseDates";
 import { isBlankCell, parseCellValue } from "../values/parseFigures";
@@ -7,6 +7,7 @@ import { findReportRules, findSaleTypeRule, REPORT_LABEL_RULES } from "../vocabu
 
 const CONTENT_SAMPLE_SIZE = 40;
 const DISPLAYED_SAMPLE_SIZE = 3;
+const MIN_DOLLARS_PER_SERVICE = 5;
 const NUMBER_PATTERN = /^(USD)?[^a-z\d]*\d[^a-z]*(USD)?$/i;
 
 function sampleColumn(rows, index) {
@@ -67,6 +68,20 @@ function describeColumn({ headers, rows }, index, docType) {
   return { index, header: headers[index], values, rule, holdsSaleTypes };
 }
 
+// "Services" and "Products" are counts where services are integers far below the total sales.
+function removeCountColumns(columns) {
+  const sumCents = ({ values }) => sumBy(values, (value) => parseCellValue(value, "money"));
+  const isServiceCount = (column) =>
+    column.rule.role === "serviceSales" &&
+    column.rule.mayBeCount &&
+    column.values.every((value) => /^\d+$/.test(value)) &&
+    columns.some(
+      (other) =>
+        other.rule.role === "sales" && sumCents(other) > sumCents(column) * MIN_DOLLARS_PER_SERVICE,
+    );
+  return columns.some(isServiceCount) ? columns.filter(({ rule }) => !rule.mayBeCount) : columns;
+}
+
 // In a sales report, "Name" is a staff member only where each row sums up one person.
 function findStaffSummaryColumn(columns, usedColumns) {
   const roles = usedColumns.map(({ rule }) => rule.role);
@@ -78,7 +93,9 @@ function findStaffSummaryColumn(columns, usedColumns) {
 // `chosenRoles` maps column indexes to the user's roles, which replace the detected ones.
 export function assignColumnRoles(table, docType, chosenRoles = {}) {
   const columns = table.headers.map((_, index) => describeColumn(table, index, docType));
-  const usedColumns = selectBestColumns(columns.filter((column) => column.rule));
+  const usedColumns = selectBestColumns(
+    removeCountColumns(columns.filter((column) => column.rule)),
+  );
   const staffSummaryColumn = findStaffSummaryColumn(columns, usedColumns);
   const getRoleGroup = (role) => (role === "sales" ? "serviceSales" : role);
   const chosenGroups = Object.values(chosenRoles).map(getRoleGroup);

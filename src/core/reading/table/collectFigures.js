@@ -2,7 +2,7 @@ import { ENTRY_KINDS } from "../../../constants/entryKinds";
 import { REPORT_KINDS } from "../columnRoles";
 import { memoize } from "../values/memoize";
 import { matchesLabel } from "../vocabulary/labelKeys";
-import { AFFIRMATIVE_PATTERN, VOID_PATTERN } from "../vocabulary/reportLabels";
+import { AFFIRMATIVE_PATTERN, REFUNDED_PATTERN, VOID_PATTERN } from "../vocabulary/reportLabels";
 import { findColumn, getCellText } from "./assignColumnRoles";
 import { createSalesSplitter } from "./createSalesSplitter";
 
@@ -13,14 +13,17 @@ export const DEDUCTED_KINDS = ["productFees", "serviceRefunds", "retailRefunds"]
 // Above this share of receipts on several days, the numbering restarts each day.
 const MAX_REUSED_RECEIPT_SHARE = 0.3;
 
-function createVoidTest(columns) {
+// A refunded sale is void only where no negative row or refunds column takes it off again.
+function createVoidTest(columns, isRefundVoid) {
   const columnTests = columns
     .filter(({ role }) => role === "status")
     .map((column) => {
       const isVoidFlag = matchesLabel(VOID_PATTERN, column.header);
       const isVoid = memoize(
         (text) =>
-          matchesLabel(VOID_PATTERN, text) || (isVoidFlag && AFFIRMATIVE_PATTERN.test(text)),
+          matchesLabel(VOID_PATTERN, text) ||
+          (matchesLabel(REFUNDED_PATTERN, text) && isRefundVoid()) ||
+          (isVoidFlag && AFFIRMATIVE_PATTERN.test(text)),
       );
       return (row) => isVoid(getCellText(row, column));
     });
@@ -55,21 +58,23 @@ function countDistinctReceipts(figures) {
 
 // Maps a column to another one whose amounts it includes: all tips include cash tips, and all
 // sales include retail.
-function findIncludedColumn(column, columns) {
+export function findIncludedColumn(column, columns) {
   if (column.role === "sales") return findColumn(columns, "retailSales");
   return column.includesCash ? findColumn(columns, "tipsCash") : undefined;
 }
 
 // `records` are {row, date}. Returns the TableFigures of each kind and the excluded rows' counts.
-export function collectFigures(
-  records,
-  { columns, figureColumns, readValue },
-  { period, options },
-) {
+export function collectFigures(records, { columns, figureColumns, readValue }, request) {
+  const { period } = request;
   const figuresByKind = Object.fromEntries(REPORT_KINDS.map((kind) => [kind, []]));
   const excludedCounts = { void: 0, outsidePeriod: 0, notSales: 0 };
-  const isVoid = createVoidTest(columns);
-  const { getSaleKind, describeSplit } = createSalesSplitter(columns, options);
+  const hasNegativeRow = () =>
+    records.some(({ row }) => figureColumns.some((column) => readValue(row, column) < 0));
+  const isVoid = createVoidTest(
+    columns,
+    () => !hasNegativeRow() && !findColumn(columns, "serviceRefunds"),
+  );
+  const { getSaleKind, describeSplit } = createSalesSplitter(columns, request);
   const salesColumn = findColumn(columns, "sales");
   const receiptColumn = findColumn(columns, "receipt");
   const includedColumns = columns.map((column) => findIncludedColumn(column, columns));

@@ -8,8 +8,22 @@ const listChoices = (names, isRetail) =>
     .sort()
     .map((name) => ({ name, isRetail: isRetail(name) }));
 
+const NAME_HEADER_PATTERN = /^(service|product)(?=[ _]?(name)?$)/i;
+
+// A "Product" column lists retail only in a file that also has a "Service" column.
+export function namesBothSaleTypes(headers) {
+  return new Set(headers.map(findHeaderTypeRule).filter(Boolean)).size === 2;
+}
+
+function findHeaderTypeRule(header) {
+  return findSaleTypeRule(NAME_HEADER_PATTERN.exec(header)?.[0] ?? "");
+}
+
 // Assigns a kind to each row of a column that holds services and retail together.
-export function createSalesSplitter(columns, options) {
+export function createSalesSplitter(columns, { options, namesBothSaleTypes: hasTypedColumns }) {
+  const typedColumns = columns
+    .map((column) => ({ ...column, typeRule: findHeaderTypeRule(column.header) }))
+    .filter(({ typeRule }) => hasTypedColumns && typeRule);
   const categoryColumn = findColumn(columns, "category");
   const itemColumn = findColumn(columns, "item");
   const hasRetailColumn = Boolean(findColumn(columns, "retailSales"));
@@ -32,7 +46,10 @@ export function createSalesSplitter(columns, options) {
     const item = getCellText(row, itemColumn);
     const itemRule = findTypeRule(item);
     const typeRule =
-      findTypeRule(category) ?? row.heading.saleTypeRule ?? (itemRule?.kind ? itemRule : null);
+      findTypeRule(category) ??
+      typedColumns.find((column) => getCellText(row, column))?.typeRule ??
+      row.heading.saleTypeRule ??
+      (itemRule?.kind ? itemRule : null);
     categories.add(category);
     items.add(item);
     if (!typeRule) isSalesUndivided = true;

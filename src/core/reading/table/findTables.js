@@ -73,7 +73,10 @@ function splitTables(grid, isHeaderRow, initialTable = null) {
       hasValue && cells[0] && cells[1] ? cells : cells.filter((text) => !isBlankCell(text));
     if (texts.length === 0) return;
     if (!table || texts.length <= 2) heading = applyHeading(heading, texts, !table);
-    if (table && (texts.length > 1 || hasValue)) {
+    if (
+      table &&
+      (texts.length > 1 || (hasValue && (cells.length > 1 || table.headers.length === 1)))
+    ) {
       table.rows.push({ rowNumber: index + 1, cells, heading });
     } else {
       titleRows.push(texts);

@@ -2,6 +2,7 @@ import { removeDuplicates, sumBy } from "../../../helpers/collections";
 import { formatCount } from "../../../helpers/numbers";
 import { readDocumentDates } from "../readDocumentDates";
 import { proposeDocType } from "../vocabulary/documentLabels";
+import { namesBothSaleTypes } from "./createSalesSplitter";
 import { findTables } from "./findTables";
 import { readTable } from "./readTable";
 
@@ -44,7 +45,7 @@ function mergeTableResults(results) {
       usedResults.push(result);
       groups.push(...newGroups);
     } else {
-      otherTable += result.rowCount;
+      otherTable += result.figureRows.length;
     }
   }
 
@@ -67,12 +68,13 @@ function mergeTableResults(results) {
  * The table reader that pages and spreadsheets share. `grid` is rows of trimmed cell texts.
  *
  * @returns {{groups: {kind: string, figures: TableFigure[], totals: TableFigure[],
- *   isFiltered: boolean}[], fields: Partial<Reading>}} One group per kind. `totals` are the cells of
- *   the total rows, and `isFiltered` is true when some detail rows were excluded.
+ *   isFiltered: boolean, coversColumn: boolean}[], figureRows: object[], fields: Partial<Reading>}}
+ *   One group per kind. `totals` are the cells of the total rows, `isFiltered` says that detail rows
+ *   were excluded, and `coversColumn` that the kind has exactly one column to itself.
  */
 export function readGrid(grid, { docType, period, options, referenceDate }) {
   const { tables, titleRows } = findTables(grid);
-  if (tables.length === 0) return { groups: [], fields: {} };
+  if (tables.length === 0) return { groups: [], figureRows: [], fields: {} };
   tables.sort((first, second) => second.rows.length - first.rows.length);
 
   const titles = titleRows.slice(0, MAX_TITLE_ROWS).map((texts) => ({ text: texts.join(" ") }));
@@ -83,6 +85,7 @@ export function readGrid(grid, { docType, period, options, referenceDate }) {
   const request = {
     docType: knownType ?? "salesReport",
     period,
+    namesBothSaleTypes: namesBothSaleTypes(tables.flatMap(({ headers }) => headers)),
     referenceDate: referenceDate ?? readDocumentDates(titles).periodEnd ?? period?.endDate,
   };
   const results = tables.map((table, index) =>
@@ -97,5 +100,10 @@ export function readGrid(grid, { docType, period, options, referenceDate }) {
   const dates = readDocumentDates(titles, dateOrder);
   dates.periodStart ??= sortedDates[0] ?? null;
   dates.periodEnd ??= sortedDates.at(-1) ?? null;
-  return { groups, fields: { ...fields, ...dates, docType: docType ?? request.docType } };
+  const figureRows = results.flatMap((result) => result.figureRows);
+  return {
+    groups,
+    figureRows,
+    fields: { ...fields, ...dates, docType: docType ?? request.docType },
+  };
 }

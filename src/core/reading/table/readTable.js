@@ -2,7 +2,7 @@ import { removeDuplicates, sumBy } from "../../../helpers/collections";
 import { getRoleUnit } from "../columnRoles";
 import { isBlankCell } from "../values/parseFigures";
 import { assignColumnRoles, findColumn, getCellText } from "./assignColumnRoles";
-import { collectFigures } from "./collectFigures";
+import { collectFigures, findIncludedColumn } from "./collectFigures";
 import { createValueReader } from "./createValueReader";
 import { createNameKey, readRowDates, readRowStaff } from "./readRowKeys";
 import { separateTotalRows } from "./separateTotalRows";
@@ -58,6 +58,21 @@ function findTicketTotal(detailRows, totalRows, { columns, figureColumns, readVa
   return row ? [{ row, column, date: null, value: readValue(row, column) }] : [];
 }
 
+function createGroup(kind, figuresByKind, totalRows, { columns, readValue }) {
+  const figures = figuresByKind[kind];
+  const [{ column }] = figures;
+  const isComputed = column.role === "receipt" || findIncludedColumn(column, columns);
+  const totals = isComputed
+    ? []
+    : totalRows.map((row) => ({ row, column, value: readValue(row, column) }));
+  const coversColumn = Object.values(figuresByKind).every((others) =>
+    others === figures
+      ? others.every((figure) => figure.column === column)
+      : others[0]?.column !== column,
+  );
+  return { kind, figures, totals, coversColumn };
+}
+
 // Reads one table of findTables. `request` is a ReadingRequest with a `referenceDate`.
 export function readTable(sourceTable, request) {
   const { docType, options } = request;
@@ -82,29 +97,13 @@ export function readTable(sourceTable, request) {
     figuresByKind.ticketCount = isFiltered ? [] : findTicketTotal(detailRows, totalRows, schema);
   }
 
-  const groups = Object.entries(figuresByKind)
-    .filter(([, figures]) => figures.length > 0)
-    .map(([kind, figures]) => {
-      const [{ column }] = figures;
-      const hasTotals =
-        column.role !== "receipt" && !(column.includesCash && findColumn(columns, "tipsCash"));
-      const totals = (hasTotals ? totalRows : []).map((row) => ({
-        row,
-        column,
-        value: schema.readValue(row, column),
-      }));
-      const isColumnShared = Object.values(figuresByKind).some(
-        (others) => others !== figures && others[0]?.column === column,
-      );
-      return {
-        kind,
-        figures,
-        totals,
-        isFiltered,
-        isColumnShared,
-        valueColumnIndex: table.valueColumnIndex,
-      };
-    });
+  const groups = Object.keys(figuresByKind)
+    .filter((kind) => figuresByKind[kind].length > 0)
+    .map((kind) => ({
+      ...createGroup(kind, figuresByKind, totalRows, schema),
+      isFiltered,
+      valueColumnIndex: table.valueColumnIndex,
+    }));
   const unreadableFigures = groups.flatMap(({ kind, figures }) =>
     figures
       .filter(({ value }) => value === null)
@@ -117,7 +116,7 @@ export function readTable(sourceTable, request) {
     ...selected.selection,
     groups,
     columns,
-    rowCount: rows.length,
+    figureRows: rows,
     excludedCounts: { total: totalRows.length, ...excludedCounts },
     unreadableCells: [...selected.unreadableCells, ...unreadableFigures],
     questions: [...selected.questions, ...valueReader.questions],

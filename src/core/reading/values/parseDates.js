@@ -21,6 +21,8 @@ const DATE_SOURCES = [
 ];
 export const DATE_SOURCE = `(?:\\b${WEEKDAY}[.,]? ?)?(?:${DATE_SOURCES.join("|")})`;
 
+// "Jan 3 - 16, 2027"
+export const SHORT_RANGE_SOURCE = `${MONTH} ?\\d\\d? ?[-–—] ?\\d\\d?, ?${FULL_YEAR}`;
 export const RANGE_WORD_PATTERN = /^\s*([-–—~]|to|through|thru)?\s*$/i;
 
 const DATE_PATTERN = new RegExp(DATE_SOURCE, "gi");
@@ -58,6 +60,12 @@ export function resolveDate({ year, month, day }, referenceDate = null) {
   const isNearReference = (date) => Math.abs(countDaysBetween(referenceDate, date)) <= 183;
   const dates = [0, -1, 1].map((offset) => formatDateParts(referenceYear + offset, month, day));
   return dates.filter(isIsoDate).find(isNearReference) ?? null;
+}
+
+export function expandShortRanges(text) {
+  return text.replace(new RegExp(SHORT_RANGE_SOURCE, "gi"), (range) =>
+    range.replace(/[-–—] ?/, ` - ${MONTH_PATTERN.exec(range)[0]} `),
+  );
 }
 
 export function findDateMatches(text) {

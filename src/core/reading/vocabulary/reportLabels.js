@@ -30,8 +30,8 @@ const ANY = ["money", "number", "date", "text", "empty"];
  * the one with the earliest rule is used.
  *
  * @type {{role: string, contents: string[], pattern: RegExp, docType?: string, isPart?: boolean,
- *   isGeneric?: boolean, isNet?: boolean, includesCash?: boolean}[]} Columns of an `isPart` rule are
- *   combined. An `isGeneric` label has its meaning only as a column header.
+ *   isGeneric?: boolean, isNet?: boolean, includesCash?: boolean, mayBeCount?: boolean}[]} Columns of
+ *   an `isPart` rule are combined. An `isGeneric` label has its meaning only as a column header.
  */
 export const REPORT_LABEL_RULES = [
   ...defineRules(
@@ -39,14 +39,14 @@ export const REPORT_LABEL_RULES = [
     MONEY,
     { label: `(total )?(net ${SERVICE}|${SERVICE} net) ${SALES}*`, isNet: true },
     `(total )?${SERVICE} ${SALES}+|${SALES} (from )?${SERVICE}`,
-    `(total |gross )?${SERVICE} (gross )?${SALES}?`,
+    { label: `(total |gross )?${SERVICE} (gross )?${SALES}?`, mayBeCount: true },
   ),
   ...defineRules(
     "retailSales",
     MONEY,
     { label: `(total )?(net ${RETAIL}|${RETAIL} net) ${SALES}*`, isNet: true },
     `(total )?${RETAIL} ${SALES}+|${SALES} (from )?${RETAIL}`,
-    `(total |gross )?${RETAIL} (gross )?${SALES}?`,
+    { label: `(total |gross )?${RETAIL} (gross )?${SALES}?`, mayBeCount: true },
   ),
   ...defineRules(
     "sales",
@@ -188,6 +188,7 @@ const SALE_TYPE_RULES = [
 export const VOID_PATTERN = matchAnywhere(
   "^(is|late)?(void|cancel|deleted|no show|declined|failed)",
 );
+export const REFUNDED_PATTERN = matchWhole("(fully )?refunded");
 export const AFFIRMATIVE_PATTERN = /^(true|yes|y|t|x|1)$/i;
 export const TOTAL_PATTERN = /^((grand|sub|report|overall)[ -]?)?totals?( ?for.*| ?[:(-].*)?$/i;
 // Product names can match too ("Total Results Shampoo"), so a match needs other evidence.
