@@ -6,7 +6,7 @@ const { createCanvas, Path2D } = require("@napi-rs/canvas");
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../src/assets/images");
 const IMAGE_SIZE = 1024;
 const BRAND_COLOR = "#C2410C";
-const BRAND_COLOR_ON_DARK = "#FB923C";
+const BRAND_COLOR_ON_DARK = "#FDA172";
 
 // SVG paths in IMAGE_SIZE coordinates: a styling chair from the front, tallied on its backrest.
 const CHAIR_FILLS = {

@@ -39,8 +39,13 @@ for (const platform of PLATFORMS) {
       assert.equal(bundle.toString("hex", 0, 8), HERMES_MAGIC_HEX);
     });
 
-    test("contains the phone entry point and services", () => {
-      const expectedSources = ["/index.js", "/App.js", "/phone/createPhoneServices.js"];
+    test("contains the phone entry point, its services and its libraries", () => {
+      const expectedSources = [
+        "/index.js",
+        "/App.js",
+        "/phone/createPhoneServices.js",
+        "/node_modules/react/index.js",
+      ];
       const missingSources = expectedSources.filter((sourcePath) => !sources.includes(sourcePath));
       assert.deepEqual(missingSources, []);
     });

@@ -7,9 +7,10 @@ import {
 } from "expo-iap";
 import { Platform } from "react-native";
 import appConfig from "../../../app.json";
+import { createBilling } from "../../../phone/billing/createBilling";
 import { PRODUCT_IDS } from "../../../src/constants/products";
 import { createNativeError } from "../support/createNativeError";
-import { createProduct, setUpBilling } from "../support/store";
+import { createProduct, resetStore } from "../support/store";
 
 jest.mock("expo-iap");
 
@@ -21,7 +22,8 @@ function failNextConnection() {
 }
 
 beforeEach(() => {
-  billing = setUpBilling();
+  resetStore();
+  billing = createBilling();
 });
 
 describe("connection", () => {

@@ -1,4 +1,5 @@
 import { finishTransaction, getActiveSubscriptions, restorePurchases } from "expo-iap";
+import { createBilling } from "../../../phone/billing/createBilling";
 import { PRODUCT_IDS } from "../../../src/constants/products";
 import { createNativeError } from "../support/createNativeError";
 import { testOnAndroid, testOnIos } from "../support/platformTests";
@@ -9,7 +10,7 @@ import {
   listUnfinishedPurchases,
   MONTHLY_ENTITLEMENT,
   PAST_TIME,
-  setUpBilling,
+  resetStore,
 } from "../support/store";
 
 jest.mock("expo-iap");
@@ -26,7 +27,8 @@ function mockGracePeriod(endTimestamp) {
 }
 
 beforeEach(() => {
-  billing = setUpBilling();
+  resetStore();
+  billing = createBilling();
 });
 
 describe("getEntitlement", () => {

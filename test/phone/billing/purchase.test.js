@@ -5,6 +5,7 @@ import {
   requestPurchase,
 } from "expo-iap";
 import { Platform } from "react-native";
+import { createBilling } from "../../../phone/billing/createBilling";
 import { PRODUCT_IDS } from "../../../src/constants/products";
 import { createNativeError } from "../support/createNativeError";
 import { testOnIos } from "../support/platformTests";
@@ -18,7 +19,7 @@ import {
   mockPurchaseResult,
   MONTHLY_ENTITLEMENT,
   PAST_TIME,
-  setUpBilling,
+  resetStore,
 } from "../support/store";
 
 jest.mock("expo-iap");
@@ -49,7 +50,8 @@ async function emitCompletedPurchase() {
 }
 
 beforeEach(() => {
-  billing = setUpBilling();
+  resetStore();
+  billing = createBilling();
   listener = jest.fn();
   unsubscribe = billing.subscribe(listener);
 });

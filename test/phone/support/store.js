@@ -1,7 +1,6 @@
 // Fixtures for a test file that calls jest.mock("expo-iap"), in the current platform's shapes.
 import * as iap from "expo-iap";
 import { Platform } from "react-native";
-import { createBilling } from "../../../phone/billing/createBilling";
 import { PRODUCT_IDS } from "../../../src/constants/products";
 
 const CURRENT_TIME = Date.parse("2027-01-10T12:00:00Z");
@@ -68,9 +67,11 @@ export function emitPurchaseError(code) {
 }
 
 // The default store is reachable, has both products and no subscription, and accepts a purchase.
-export function setUpBilling() {
+export function resetStore() {
   jest.useFakeTimers({ now: CURRENT_TIME });
-  jest.resetAllMocks();
+  Object.values(iap)
+    .filter(jest.isMockFunction)
+    .forEach((storeCall) => storeCall.mockReset());
   iap.initConnection.mockResolvedValue(true);
   iap.fetchProducts.mockImplementation(async ({ skus, type }) =>
     type === "subs" ? skus.map(createProduct).reverse() : [],
@@ -79,5 +80,4 @@ export function setUpBilling() {
   iap.finishTransaction.mockResolvedValue();
   listUnfinishedPurchases.mockResolvedValue([]);
   mockPurchaseResult(createPurchase());
-  return createBilling();
 }
