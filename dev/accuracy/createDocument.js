@@ -1,5 +1,6 @@
 import { createRandom } from "./createRandom";
 import { createPayRecord, createWorkRecord } from "./createRecords";
+import * as heldOut from "./layouts/heldOut";
 import irregularReports from "./layouts/irregularReports";
 import irregularStubs from "./layouts/irregularStubs";
 import payrollStubs from "./layouts/payrollStubs";
@@ -8,9 +9,9 @@ import salonStubs from "./layouts/salonStubs";
 import timecards from "./layouts/timecards";
 
 const LAYOUTS_BY_TYPE = {
-  payStub: { ...payrollStubs, ...salonStubs, ...irregularStubs },
-  salesReport: { ...salesReports, ...irregularReports },
-  schedule: timecards,
+  payStub: { ...payrollStubs, ...salonStubs, ...irregularStubs, ...heldOut.stubs },
+  salesReport: { ...salesReports, ...irregularReports, ...heldOut.salesReports },
+  schedule: { ...timecards, ...heldOut.timecards },
 };
 
 export const LAYOUTS = Object.entries(LAYOUTS_BY_TYPE).flatMap(([type, layouts]) =>

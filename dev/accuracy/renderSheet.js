@@ -7,6 +7,7 @@ const FONT_FAMILIES = [
   "DejaVu Sans, Verdana",
 ];
 const PHOTO_MARGIN = 130;
+const STRIP_HEIGHT = 8;
 
 // Returns the drawn page, and the pixel box of each word on it.
 export function renderSheet(sheet, random) {
@@ -46,8 +47,30 @@ export function renderSheet(sheet, random) {
   return { canvas, wordBoxes };
 }
 
-// Lays `page` on a table, with tilt, shear, blur and a shadow.
-export function renderPhoto(page, random) {
+// Narrows the top of `page` by the fraction `keystone`, as a camera held at its lower edge does.
+function renderPerspective(page, keystone) {
+  const canvas = createCanvas(page.width, page.height);
+  const context = canvas.getContext("2d");
+  for (let y = 0; y < page.height; y += STRIP_HEIGHT) {
+    const width = page.width * (1 - keystone * (1 - y / page.height));
+    context.drawImage(
+      page,
+      0,
+      y,
+      page.width,
+      STRIP_HEIGHT,
+      (page.width - width) / 2,
+      y,
+      width,
+      STRIP_HEIGHT,
+    );
+  }
+  return canvas;
+}
+
+// Lays `flatPage` on a table, with perspective, tilt, shear, blur and a shadow.
+export function renderPhoto(flatPage, random) {
+  const page = renderPerspective(flatPage, random.nextInteger(0, 10) / 100);
   const canvas = createCanvas(page.width + 2 * PHOTO_MARGIN, page.height + 2 * PHOTO_MARGIN);
   const context = canvas.getContext("2d");
   context.fillStyle = "#6d5c4b";

@@ -96,7 +96,8 @@ function refuseUnusableReading(reading, { options }) {
     );
   }
   if (candidates.length > 0) return;
-  if (unreadableCells.length > 0) throw new UserFacingError(unreadableCells[0].message);
+  const [problem] = [...unreadableCells, ...reading.checks];
+  if (problem) throw new UserFacingError(problem.message);
   if (excludedRows.length > 0) return;
   const headers = columns.map(({ index, header }) => `${index + 1} ${header}`).join(", ");
   const advice = headers && ` Pick a column with --column NUMBER=ROLE: ${headers}.`;

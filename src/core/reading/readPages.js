@@ -26,7 +26,7 @@ function listOtherAmounts({ rows, findCaption }, knownCells) {
     row.figures
       .filter((cell) => !knownCells.has(cell) && isAmount(cell))
       .map((cell) => {
-        const label = row.label ?? findCaption(cell, () => false);
+        const label = row.label ?? findCaption(cell);
         return { cell, label: label?.text ?? "", contextCells: label ? [label] : [], totalOf: [] };
       }),
   );

@@ -3,6 +3,12 @@ import { formatCount } from "../../helpers/numbers";
 import { createCandidate, createReading, formatValue, sumValues } from "./createReading";
 import { readGrid } from "./table/readGrid";
 
+const PAY_STUB_CHECK = {
+  isConsistent: false,
+  message:
+    "A pay stub is read from a photo or a PDF. If this is a sales report or a timecard, change its type.",
+};
+
 function checkGroup({ kind, figures, totals, isFiltered, coversColumn }, value, unreadableCells) {
   const [firstCell, ...otherCells] = unreadableCells.filter((cell) => (cell.kind ?? kind) === kind);
   if (firstCell) {
@@ -52,6 +58,13 @@ function createKindCandidate(group, unreadableCells) {
 
 function readSheet({ name, rows }, request) {
   const { groups, fields } = readGrid(rows, request);
+  if (fields.docType === "payStub") {
+    return {
+      name,
+      figureCount: 0,
+      reading: createReading({ docType: "payStub", checks: [PAY_STUB_CHECK] }),
+    };
+  }
   const candidates = groups.map((group) => createKindCandidate(group, fields.unreadableCells));
   const figureCount = sumBy(groups, ({ figures }) => figures.length);
   return { name, figureCount, reading: createReading({ ...fields, candidates }) };

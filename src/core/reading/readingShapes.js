@@ -103,7 +103,8 @@
 
 /**
  * @typedef {object} ExcludedRows
- * @property {"total"|"void"|"outsidePeriod"|"otherStaff"|"noStaff"|"notSales"|"otherTable"} reason
+ * @property {"total"|"void"|"outsidePeriod"|"otherStaff"|"noStaff"|"notSales"|"notWorked"|
+ *   "otherTable"} reason
  * @property {number} count
  * @property {string} message
  */

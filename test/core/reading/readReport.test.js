@@ -56,6 +56,28 @@ describe.each(["words", "phrases"])("a printed report recognized as %s", (boxTyp
     expect(listSuggestions(reading)).toEqual(["serviceSales 190000", "retailSales 8000"]);
   });
 
+  test("suggests nothing when every row is outside the period", () => {
+    const period = { startDate: "2027-02-01", endDate: "2027-02-14" };
+    expect(listSuggestions(readText(TIMECARD, { period }))).toEqual([]);
+  });
+
+  test("suggests the figures under the chosen staff member's heading", () => {
+    const text = `
+Employee: Luz Ortega
+Service sales     $1,000.00
+Employee: Dana Fox
+Service sales     $2,000.00`;
+    expect(listSuggestions(readText(text, { options: { staffName: "Dana Fox" } }))).toEqual([
+      "serviceSales 200000",
+    ]);
+  });
+
+  test("suggests the total at the end of a row of days", () => {
+    expect(listSuggestions(readText("Service sales    400.00    350.00    750.00"))).toEqual([
+      "serviceSales 75000",
+    ]);
+  });
+
   test("reads figures under their labels", () => {
     const reading = readText(`
 Service sales      Tips        Average ticket

@@ -159,6 +159,17 @@ test.each([
     "Date,Service,Product,Price\n1/13/27,Cut,,60\n1/13/27,,Serum,20",
     ["serviceSales 6000", "retailSales 2000"],
   ],
+  [
+    "an unsigned refund row",
+    "Sale Type,Item,Total\nSale,Cut,60\nRefund,Cut,20",
+    ["serviceSales 4000"],
+  ],
+  ["time off among shifts", "Date,Pay Code,Hours\n1/13/27,Regular,8\n1/14/27,PTO,8", ["hours 8"]],
+  [
+    "a header of two rows",
+    ",Services,,Products,\nStaff,Qty,Sales,Qty,Sales\nDana,3,180,1,20",
+    ["serviceSales 18000", "retailSales 2000"],
+  ],
   ["a refunded sale", "Item,Amount,Status\nCut,60,Paid\nCut,45,Refunded", ["serviceSales 6000"]],
   [
     "a negative refund row",
@@ -172,7 +183,7 @@ test.each([
 test.each([
   [
     "headings",
-    "Employee: Dana Fox\nDate,Hours\n1/13/27,8\n1/14/27,6\nEmployee: Luz Ortega\nDate,Hours\n1/13/27,5",
+    "Employee: Dana Fox\nDate,Hours\n1/13/27,8\nSubtotal,8\n1/14/27,6\nEmployee: Luz Ortega\nDate,Hours\n1/13/27,5",
   ],
   [
     "a name on each group's first row",
@@ -212,6 +223,12 @@ describe("ambiguity", () => {
       questions: [],
       candidates: [{ parsedQuantity: 14 }],
     });
+  });
+
+  test("warns when the sales column may hold unit prices", () => {
+    expect(readCsv("Item,Qty,Price\nSerum,2,20").checks).toMatchObject([
+      { isConsistent: false, message: expect.stringContaining("not multiplied by Qty") },
+    ]);
   });
 
   test("asks whether a point before three digits is a decimal point", () => {

@@ -215,6 +215,24 @@ Gross pay          840.00`),
     ).toEqual(["paidCommission 90000", "paidCommission -6000", "paidGross 84000"]);
   });
 
+  test("skips a year-to-date section above this period's", () => {
+    expect(
+      suggest(`
+Year to date
+Commission     $790.00
+
+This paycheck
+Commission     $415.25`),
+    ).toEqual(["paidCommission 41525"]);
+  });
+
+  test.each(["1 415 25", "1.415.25", "$1,415. 25", "S1,415.25", "**1415.25", "....1,415.25"])(
+    "reads the figure %s",
+    (text) => {
+      expect(suggest(`Commission     ${text}`)).toEqual(["paidCommission 141525"]);
+    },
+  );
+
   test("warns when no heading names the period's column", () => {
     expect(listFailedChecks(readText("Commission    900.00    8,000.00"))).toEqual([
       expect.objectContaining({ message: expect.stringContaining("No heading") }),

@@ -1,6 +1,7 @@
 import { getHorizontalGap } from "../pageGeometry";
 import { scoreHeader } from "../table/findTables";
 import { normalizeFigureText } from "../values/parseFigures";
+import { findSaleTypeRule, TOTAL_PATTERN } from "../vocabulary/reportValues";
 import { alignCells, getColumnDistance } from "./alignCells";
 import { findMinimum, getVerticalDistance, MAX_WRAP_DISTANCE, mergeCells } from "./cells";
 
@@ -29,6 +30,20 @@ function stackHeaderLines(lines) {
   return stacks.map(mergeCells).sort((first, second) => first.left - second.left);
 }
 
+// Repeated names ("Qty", "Sales") are told apart by the group above them. Returns null otherwise.
+function prefixGroupNames([groupLine, nameLine, ...otherLines]) {
+  const names = getTexts(nameLine?.cells ?? []);
+  const isRepeated = ({ text }) => names.indexOf(text) !== names.lastIndexOf(text);
+  const groups = groupLine.cells.filter(({ text }) => findSaleTypeRule(text));
+  const repeatedCount = nameLine?.cells.filter(isRepeated).length ?? 0;
+  if (otherLines.length > 0 || groups.length < 2 || repeatedCount <= groupLine.cells.length)
+    return null;
+  return nameLine.cells.map((cell) => {
+    const group = findMinimum(groupLine.cells, (other) => getColumnDistance(cell, other));
+    return isRepeated(cell) ? { ...cell, text: `${group.text} ${cell.text}` } : cell;
+  });
+}
+
 // Returns the best header that starts at lines[startIndex], wrapped over up to MAX_HEADER_LINES.
 function findHeader(lines, startIndex) {
   let best = { columns: null, lineCount: 0, score: 0 };
@@ -37,7 +52,7 @@ function findHeader(lines, startIndex) {
     if (headerLines.length < lineCount || !headerLines.every(isTextLine)) break;
     const [upper, lower] = headerLines.slice(-2).map((line) => line.cells[0]);
     if (lower && getVerticalDistance(upper, lower) > MAX_WRAP_DISTANCE) break;
-    const columns = stackHeaderLines(headerLines);
+    const columns = prefixGroupNames(headerLines) ?? stackHeaderLines(headerLines);
     const score = columns ? scoreHeader(getTexts(columns)) : 0;
     // Half of a wrapped header can be a known name by itself ("Service" above "Count").
     const isWrapped = lineCount > 1 && headerLines.every((line) => line.cells.length > 1);
@@ -68,11 +83,23 @@ function alignLine(line, columns) {
 }
 
 // Joins each "Label:" phrase to the phrase after it.
-const joinHeadings = (line) =>
+export const joinHeadings = (line) =>
   getTexts(line.phrases).join("\n").replaceAll(":\n", ": ").split("\n");
 
 const formatCell = (cell) =>
   cell?.type === "figure" ? normalizeFigureText(cell.text) : (cell?.text ?? "");
+
+// A timecard app lists "Mon, Jan 4 … 7.5 hrs" with no header, so the line gets one.
+function convertShiftLine(line) {
+  const [firstCell] = line.cells;
+  const hoursCell = line.cells.findLast(({ role }) => role === "hours");
+  if (!hoursCell || (firstCell.type !== "date" && !TOTAL_PATTERN.test(firstCell.text))) return [];
+  const cells = [firstCell, hoursCell];
+  return [
+    { texts: ["Date", "Hours"], cells: [] },
+    { texts: cells.map(formatCell), cells },
+  ];
+}
 
 /**
  * Arranges the lines of a printed report as spreadsheet rows. Lines for which `isSummaryLine` holds
@@ -98,6 +125,8 @@ export function buildGrid(lines, isSummaryLine) {
     } else if (columns && !isSummaryLine(line, columns)) {
       const cells = alignLine(line, columns);
       grid.push({ texts: cells.map(formatCell), cells });
+    } else if (!columns) {
+      grid.push(...convertShiftLine(line));
     }
   }
   return grid;

@@ -1,4 +1,3 @@
-import { getHorizontalGap } from "../pageGeometry";
 import { RANGE_WORD_PATTERN } from "../values/parseDates";
 import {
   findCellAbove,
@@ -7,6 +6,7 @@ import {
   getVerticalDistance,
   MAX_WRAP_DISTANCE,
   mergeCells,
+  mergeWrappedCells,
 } from "./cells";
 
 /**
@@ -19,6 +19,7 @@ import {
 
 // In text heights.
 const MAX_CAPTION_DISTANCE = 3.6;
+const MAX_COLUMN_CAPTION_DISTANCE = 10;
 const MAX_BASELINE_OFFSET = 1.1;
 const MAX_LABEL_GAP = 1.5;
 
@@ -75,24 +76,34 @@ export function createCaptionFinder(lines, rows) {
   const cells = lines.flatMap((line) => line.cells);
   const freeTexts = new Set(rows.filter((row) => row.figures.length === 0).map((row) => row.label));
 
-  function findWrappedText(cell, findNeighbor) {
-    const text = findNeighbor(cell, cells, MAX_CAPTION_DISTANCE);
+  function findWrappedText(cell, text, findNextCell) {
     if (!freeTexts.has(text)) return null;
-    const nextText = findNeighbor(text, cells, MAX_WRAP_DISTANCE);
+    const nextText = findNextCell(text, cells, MAX_WRAP_DISTANCE);
     const texts = freeTexts.has(nextText) ? [text, nextText] : [text];
     const gap = Math.abs(cell.centerY - text.centerY) - (cell.height + text.height) / 2;
-    const sortedTexts = [...texts].sort((first, second) => first.centerY - second.centerY);
-    return { nearestText: text, wrappedText: mergeCells(sortedTexts), gap };
+    return { nearestText: text, wrappedText: mergeWrappedCells(texts), gap };
   }
 
-  // `isKnownLabel` decides whether a second line of text is part of the caption.
-  return function findCaption(cell, isKnownLabel) {
-    const above = findWrappedText(cell, findCellAbove);
-    const below = findWrappedText(cell, findCellBelow);
-    const isCloseBelow =
-      below && below.gap < Math.min(cell.height * 1.5, (above?.gap ?? Infinity) * 0.7);
-    const caption = isCloseBelow ? below : above;
-    if (!caption || getHorizontalGap(caption.nearestText, cell) >= 0) return null;
-    return isKnownLabel(caption.wrappedText.text) ? caption.wrappedText : caption.nearestText;
+  function findAdjacentText(cell) {
+    const [above, below] = [findCellAbove, findCellBelow].map((findCell) =>
+      findWrappedText(cell, findCell(cell, cells, MAX_CAPTION_DISTANCE), findCell),
+    );
+    // A label is above its figure unless the text below is clearly nearer.
+    const maxGapBelow = Math.min(cell.height * MAX_LABEL_GAP, (above?.gap ?? Infinity) * 0.7);
+    return below?.gap < maxGapBelow ? below : above;
+  }
+
+  // `isKnownLabel` decides whether a second line of text is part of the caption. With `isInColumn`,
+  // other figures may lie between the cell and its caption.
+  return function findCaption(cell, isKnownLabel, { isInColumn = false } = {}) {
+    const caption = isInColumn
+      ? findWrappedText(
+          cell,
+          findCellAbove(cell, freeTexts, MAX_COLUMN_CAPTION_DISTANCE),
+          findCellAbove,
+        )
+      : findAdjacentText(cell);
+    if (!caption) return null;
+    return isKnownLabel?.(caption.wrappedText.text) ? caption.wrappedText : caption.nearestText;
   };
 }

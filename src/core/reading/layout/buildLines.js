@@ -6,6 +6,7 @@ import { straightenBoxes } from "./straightenBoxes";
 const MIN_COLUMN_GAP = 1;
 const MAX_WORD_GAP = 1.75;
 const MAX_SPLIT_PHRASE_GAP = 0.4;
+const CHARACTER_ASPECT_RATIO = 1.5;
 const MAX_WORD_LENGTH = 10;
 // "Peri0d", "t0", "0f": a zero in a word would join the figure or date that follows it.
 const ZERO_IN_WORD_PATTERN = /(?<=[a-z]{2})0(?=[a-z])|(?<=(?:^|[^a-z])t)0|(?<=^|[ %])0(?=[fn])/gi;
@@ -69,7 +70,15 @@ function createSamePhraseTest(lines) {
 export function buildLines(page) {
   const straightBoxes = straightenBoxes(page);
   // A dash, or a word without ascenders, has a box that is much lower than its line.
-  const minimumHeight = findMedian(straightBoxes.map((box) => box.height)) * 0.9;
+  const medianHeight = findMedian(straightBoxes.map((box) => box.height));
+  const characterWidth = findMedian(
+    straightBoxes.map(({ left, right, text }) => (right - left) / text.length),
+  );
+  const minimumHeight = clampNumber(
+    characterWidth * CHARACTER_ASPECT_RATIO,
+    medianHeight * 0.9,
+    medianHeight * 1.25,
+  );
   const boxes = straightBoxes
     .map((box) => ({
       ...box,

@@ -30,6 +30,10 @@ export function mergeCells(cells) {
   };
 }
 
+export function mergeWrappedCells(cells) {
+  return mergeCells([...cells].sort((first, second) => first.centerY - second.centerY));
+}
+
 // In text heights; positive when `lower` is below `upper`.
 export function getVerticalDistance(upper, lower) {
   return (2 * (lower.centerY - upper.centerY)) / (upper.height + lower.height);

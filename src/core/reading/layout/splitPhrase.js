@@ -1,4 +1,5 @@
 import { DATE_SOURCE, SHORT_RANGE_SOURCE } from "../values/parseDates";
+import { SPACED_FIGURE_PATTERN } from "../values/parseFigures";
 import { mergeCells, sliceCell } from "./cells";
 
 const TIME_SOURCE = "\\d{1,2}:\\d\\d(?::\\d\\d)? ?[ap]\\.?m?\\b\\.?";
@@ -6,7 +7,7 @@ const DURATION_SOURCE = "\\d+ ?h(?:rs?)? ?\\d+ ?m(?:ins?)?";
 const SIGN_SOURCE = "\\(?(?:(?<![a-z\\d])[-−–+] ?|[-−–](?=\\$))?(?:\\$ ?[-−(]?)?\\**";
 // Letters between digits are misread digits; they stay in the figure and make it unparsable.
 const DIGITS_SOURCE =
-  "(?:\\d|(?<![a-z\\d.])\\.(?=\\d)|(?<![a-z])(?:S?[OIlB]|S)(?=[\\d,]*\\.[\\dO]))" +
+  "(?:\\d|(?<![a-z\\d.])\\.(?=\\d+(?![\\d.,]))|(?<![a-z])(?:S?[OIlB]|S)(?=[\\d,]*\\.[\\dO]))" +
   "(?:\\d|[.,:](?=\\d)|\\. (?=\\d\\d(?![\\d.,]))|, (?=\\d{3}\\.)" +
   "|[.,]?(?!x|at|of|on)[a-z?]{1,2}(?=[.,]?\\d)|(?<=\\.\\d)[OISBl]\\b|O*\\.[OISBl]{2}\\b)*";
 const FIGURE_SOURCE = `${SIGN_SOURCE}${DIGITS_SOURCE}(?: ?%)?(?:\\)|-(?!\\S))?\\**`;
@@ -47,6 +48,7 @@ function describeFigure(match, textBefore, textAfter) {
 
 // Returns {type, start, end} for each run of `text`.
 function findRuns(text) {
+  if (SPACED_FIGURE_PATTERN.test(text)) return [{ type: "figure", start: 0, end: text.length }];
   const runs = [];
   let textStart = 0;
   const addTextRun = (end) => {

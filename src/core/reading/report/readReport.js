@@ -101,10 +101,15 @@ export function readReport(layouts, request) {
   });
 
   const tableCells = new Set(figureRows.flatMap(({ rowNumber }) => grid[rowNumber - 1].cells));
-  const summaryFindings = readSummaryFigures(layouts, docType, tableCells);
+  const { findings: summaryFindings, ...summaryStaff } = readSummaryFigures(
+    layouts,
+    request,
+    tableCells,
+  );
   // A summary covers the rows that were left out too.
-  const isPartial = fields.excludedRows?.some(({ reason }) =>
-    ["outsidePeriod", "otherStaff"].includes(reason),
+  const isPartial = fields.excludedRows?.some(
+    ({ reason }) =>
+      reason === "outsidePeriod" || (reason === "otherStaff" && !summaryStaff.staffName),
   );
   const ownFindings = summaryFindings
     .filter(({ kind }) => !groups.some((group) => group.kind === kind))
@@ -117,6 +122,7 @@ export function readReport(layouts, request) {
     ],
     fields: {
       ...fields,
+      ...(fields.staffNames?.length > 0 ? {} : summaryStaff),
       isSalesUndivided:
         Boolean(fields.isSalesUndivided) || ownFindings.some((finding) => finding.isSalesUndivided),
     },

@@ -1,5 +1,6 @@
 import { matchesLabel } from "../vocabulary/labelKeys";
 import { HOURS_LABEL_PATTERN, RATE_LABEL_PATTERN } from "../vocabulary/stubLabels";
+import { findColumnRole } from "./findStubHeaders";
 
 const GROSS_SECTIONS = ["earnings", "caption", null];
 const DEDUCTED_KINDS = ["paidFee", "paidDraw"];
@@ -18,7 +19,7 @@ function getRowKind(row, rows) {
   if (!hours && matchesLabel(RATE_LABEL_PATTERN, label.text)) return null;
   if (rule?.kind === "paidGross") return getGrossRowKind(row, rows);
   if ((rule?.isSales || rule?.needsEarningsSection) && rate && basis) return "paidCommission";
-  if (section === "earnings") return rule ? rule.kind : "paidOther";
+  if (section === "earnings" && !findColumnRole(label)) return rule ? rule.kind : "paidOther";
   return rule?.needsEarningsSection ? null : (rule?.kind ?? null);
 }
 

@@ -1,5 +1,10 @@
 // Joins the parts of a stub row that are printed on several lines.
-import { findMinimum, getVerticalDistance, MAX_WRAP_DISTANCE, mergeCells } from "../layout/cells";
+import {
+  findMinimum,
+  getVerticalDistance,
+  MAX_WRAP_DISTANCE,
+  mergeWrappedCells,
+} from "../layout/cells";
 import { getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule } from "../vocabulary/stubLabels";
 import { findColumnRole, splitHeaderCell } from "./findStubHeaders";
@@ -36,8 +41,7 @@ function joinWrappedLabels(rows, headers) {
       Math.abs(label.left - fragment.label.left) < label.height * MAX_INDENT
         ? Math.abs(getVerticalDistance(label, fragment.label))
         : Infinity;
-    const joinLabels = ({ label }) =>
-      mergeCells([label, fragment.label].sort((first, second) => first.centerY - second.centerY));
+    const joinLabels = ({ label }) => mergeWrappedCells([label, fragment.label]);
     const completesLabel = (row) => !findOwnKind(row.label) && findOwnKind(joinLabels(row));
     const nearRows = figureRows.filter((row) => getDistance(row) < MAX_WRAP_DISTANCE);
     const row = findMinimum(
@@ -68,8 +72,9 @@ function joinDetailLines(rows, findCaption) {
   const parentRows = [];
   for (const row of rows) {
     const labelRole = findColumnRole(row.label);
-    if (row.label && !labelRole) parentRows.push({ row, lastCell: row.label });
-    if ((row.label && !labelRole) || (!row.label && row.figures.length === 0)) continue;
+    const isParent = row.label && !labelRole;
+    if (isParent) parentRows.push({ row, lastCell: row.label });
+    if (isParent || row.figures.length === 0) continue;
 
     const firstCell = row.label ?? row.figures[0];
     const parent = parentRows.findLast(({ row: { label } }) => label.left < firstCell.right);
@@ -78,9 +83,7 @@ function joinDetailLines(rows, findCaption) {
     if (distance > MAX_DETAIL_DISTANCE || !isBelowLabel || !findOwnKind(parent.row.label)) continue;
     if (isHeading(parent.row)) continue;
 
-    const captions = row.figures.map((figure) =>
-      row.label ? null : findCaption(figure, () => false),
-    );
+    const captions = row.figures.map((figure) => (row.label ? null : findCaption(figure)));
     const isForeignCaption = (caption) =>
       caption &&
       caption.centerY < firstCell.centerY &&

@@ -42,6 +42,7 @@ export function readStubHours(rows, payFindings) {
   // Commission-only stubs record hours on an unpaid hourly row or on the commission row.
   const alternatives = [
     regularRow ? createFindings(listWorkedRows(paidRows), getHours) : [],
+    createFindings(listWorkedRows(rows), (row) => !row.amount && row.hours),
     totals.slice(0, 1),
     createFindings(listWorkedRows(rows), getHours),
     createFindings(

@@ -1,5 +1,5 @@
 import { isAmountLike } from "../layout/buildLabelledRows";
-import { findCellAbove, getVerticalDistance, mergeCells } from "../layout/cells";
+import { getVerticalDistance, mergeCells } from "../layout/cells";
 import { getCenterX, getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule, isYearToDate } from "../vocabulary/stubLabels";
 import { assignFigureRoles } from "./assignFigureRoles";
@@ -10,7 +10,8 @@ import { joinStubRows } from "./joinStubRows";
  * @typedef {object} StubRow
  * @property {Cell} label
  * @property {object|null} rule The vocabulary's rule for the label.
- * @property {"earnings"|"deductions"|"information"|"yearToDate"|"mixed"|"caption"|null} section
+ * @property {string|null} section A section of the vocabulary, or "caption" for a figure that is
+ *   read by the label above it.
  * @property {Cell|null} [table] The heading or column name that identifies the row's table.
  * @property {Cell} [amount] This period's.
  * @property {Cell} [hours]
@@ -23,7 +24,8 @@ import { joinStubRows } from "./joinStubRows";
 const MAX_HEADER_OVERHANG = 4;
 const MAX_MARGIN_HEADING_GAP = 6;
 const MAX_HEADING_DISTANCE = 3;
-const MAX_COLUMN_CAPTION_DISTANCE = 10;
+// These words head a section over labels, but a column over figures.
+const TIME_SECTIONS = ["current", "yearToDate"];
 const PAY_ROW_KINDS = ["paidHourly", "paidCommission"];
 
 const isAbove = (upper, lower) => getVerticalDistance(upper, lower) > 0.5;
@@ -66,7 +68,7 @@ function findRowHeading({ label, figures }, headings, columns) {
         Math.abs(getVerticalDistance(heading, column)) < 0.5,
     );
   const coversRow = (heading) => {
-    if (heading.section === "yearToDate") return getHorizontalGap(heading, label) < 0;
+    if (TIME_SECTIONS.includes(heading.section)) return getHorizontalGap(heading, label) < 0;
     const isInMargin =
       heading.right < label.left &&
       label.left - heading.right < label.height * MAX_MARGIN_HEADING_GAP;
@@ -96,7 +98,7 @@ function extendLabel({ label, precedingText }, headers) {
 function isSectionHeading({ label, figures }, index, rows) {
   const section = label && findSection(label.text);
   if (!section || figures.length === 0) return Boolean(section);
-  if (figures.length > 1 || section === "yearToDate") return false;
+  if (figures.length > 1 || TIME_SECTIONS.includes(section)) return false;
   const isPayRow = (row) =>
     row.label &&
     row.figures.length > 0 &&
@@ -141,7 +143,6 @@ function readTableRows(rows, headers, lines) {
 
 // Reads figures by the label above them: a footer of totals, or a table with pay types as columns.
 function readCaptionRows(rows, findCaption) {
-  const texts = rows.filter(({ figures }) => figures.length === 0).map(({ label }) => label);
   const createRow = (caption, figures) => ({
     label: caption,
     rule: caption && findStubRule(caption.text),
@@ -155,11 +156,7 @@ function readCaptionRows(rows, findCaption) {
       const field = { current: "amount", amount: "amount", hours: "hours" }[findColumnRole(label)];
       if (field && figures.length > 1) {
         return plainFigures.map((figure) =>
-          createRow(
-            findCaption(figure, findStubRule) ??
-              findCellAbove(figure, texts, MAX_COLUMN_CAPTION_DISTANCE),
-            { [field]: figure },
-          ),
+          createRow(findCaption(figure, findStubRule, { isInColumn: true }), { [field]: figure }),
         );
       }
       // Stray text, such as an address, can share the line of a footer.

@@ -98,9 +98,12 @@ export function reconcileWithGross(payFindings, grossFindings, unlabelledFigures
     part.isSuggested = true;
     if (part.kind === "paidFee" && gross.check?.isConsistent) convertFeeToCommission(part);
   }
-  const isDeduction = ({ kind, value }) => kind === "paidFee" || (kind === "paidDraw" && value < 0);
+  // A fee above a commission row is a step of its calculation.
+  const lastCommissionIndex = earnings.findLastIndex(({ kind }) => kind === "paidCommission");
+  const isDeduction = ({ kind, value }, index) =>
+    (kind === "paidFee" && index > lastCommissionIndex) || (kind === "paidDraw" && value < 0);
   const memoChecks = earnings
-    .filter((finding) => !parts.includes(finding) && !isDeduction(finding))
+    .filter((finding, index) => !parts.includes(finding) && !isDeduction(finding, index))
     .map(withdrawMemoRow);
 
   const repeats = grossFindings.filter((other) => other !== gross && other.value === gross.value);

@@ -3,7 +3,8 @@ import { getRoleUnit } from "../columnRoles";
 import { startsWithDate } from "../values/parseDates";
 import { isBlankCell, parseCellValue } from "../values/parseFigures";
 import { createLabelKey } from "../vocabulary/labelKeys";
-import { findReportRules, findSaleTypeRule, REPORT_LABEL_RULES } from "../vocabulary/reportLabels";
+import { findReportRules, REPORT_LABEL_RULES } from "../vocabulary/reportLabels";
+import { findRowStatus, findSaleTypeRule } from "../vocabulary/reportValues";
 
 const CONTENT_SAMPLE_SIZE = 40;
 const DISPLAYED_SAMPLE_SIZE = 3;
@@ -64,7 +65,10 @@ function describeColumn({ headers, rows }, index, docType) {
   const saleKinds = content === "text" ? values.map((value) => findSaleTypeRule(value)?.kind) : [];
   const holdsSaleTypes =
     saleKinds.includes("serviceSales") && saleKinds.filter(Boolean).length > values.length / 2;
-  const rule = findColumnRule(holdsSaleTypes ? "Type" : headers[index], content, docType);
+  const holdsStatuses = /type$/i.test(headers[index]) && values.some(findRowStatus);
+  const effectiveHeader =
+    (holdsSaleTypes && "Type") || (holdsStatuses && "Status") || headers[index];
+  const rule = findColumnRule(effectiveHeader, content, docType);
   return { index, header: headers[index], values, rule, holdsSaleTypes };
 }
 

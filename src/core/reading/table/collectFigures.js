@@ -1,8 +1,7 @@
 import { ENTRY_KINDS } from "../../../constants/entryKinds";
 import { REPORT_KINDS } from "../columnRoles";
 import { memoize } from "../values/memoize";
-import { matchesLabel } from "../vocabulary/labelKeys";
-import { AFFIRMATIVE_PATTERN, REFUNDED_PATTERN, VOID_PATTERN } from "../vocabulary/reportLabels";
+import { AFFIRMATIVE_PATTERN, findRowStatus } from "../vocabulary/reportValues";
 import { findColumn, getCellText } from "./assignColumnRoles";
 import { createSalesSplitter } from "./createSalesSplitter";
 
@@ -13,21 +12,21 @@ export const DEDUCTED_KINDS = ["productFees", "serviceRefunds", "retailRefunds"]
 // Above this share of receipts on several days, the numbering restarts each day.
 const MAX_REUSED_RECEIPT_SHARE = 0.3;
 
-// A refunded sale is void only where no negative row or refunds column takes it off again.
-function createVoidTest(columns, isRefundVoid) {
-  const columnTests = columns
+// Returns a function from a row to "void", "refund", "notWorked" or null. A refunded sale is void
+// only where no negative row or refunds column takes it off again.
+function createStatusReader(columns, isRefundVoid) {
+  const readers = columns
     .filter(({ role }) => role === "status")
     .map((column) => {
-      const isVoidFlag = matchesLabel(VOID_PATTERN, column.header);
-      const isVoid = memoize(
-        (text) =>
-          matchesLabel(VOID_PATTERN, text) ||
-          (matchesLabel(REFUNDED_PATTERN, text) && isRefundVoid()) ||
-          (isVoidFlag && AFFIRMATIVE_PATTERN.test(text)),
-      );
-      return (row) => isVoid(getCellText(row, column));
+      const flagStatus = findRowStatus(column.header);
+      const findStatus = memoize((text) => {
+        const status = AFFIRMATIVE_PATTERN.test(text) ? flagStatus : findRowStatus(text);
+        if (status === "refunded") return isRefundVoid() ? "void" : null;
+        return status === "sale" ? null : status;
+      });
+      return (row) => findStatus(getCellText(row, column));
     });
-  return (row) => columnTests.some((isVoid) => isVoid(row));
+  return (row) => readers.reduce((status, readStatus) => status ?? readStatus(row), null);
 }
 
 function isInPeriod(date, kind, period) {
@@ -67,10 +66,10 @@ export function findIncludedColumn(column, columns) {
 export function collectFigures(records, { columns, figureColumns, readValue }, request) {
   const { period } = request;
   const figuresByKind = Object.fromEntries(REPORT_KINDS.map((kind) => [kind, []]));
-  const excludedCounts = { void: 0, outsidePeriod: 0, notSales: 0 };
+  const excludedCounts = { void: 0, outsidePeriod: 0, notSales: 0, notWorked: 0 };
   const hasNegativeRow = () =>
     records.some(({ row }) => figureColumns.some((column) => readValue(row, column) < 0));
-  const isVoid = createVoidTest(
+  const readStatus = createStatusReader(
     columns,
     () => !hasNegativeRow() && !findColumn(columns, "serviceRefunds"),
   );
@@ -89,14 +88,18 @@ export function collectFigures(records, { columns, figureColumns, readValue }, r
 
   // Returns the reason for excluding the row, or null.
   function collectRow({ row, date }) {
-    if (isVoid(row)) return "void";
+    const status = readStatus(row);
+    if (status === "void" || status === "notWorked") return status;
     const saleKind = salesColumn && getSaleKind(row);
     let isCounted = false;
     for (const column of figureColumns) {
       const kind = column.role === "sales" ? saleKind : column.role;
       if (!kind || !isInPeriod(date, kind, period)) continue;
       isCounted = true;
-      const value = readOwnValue(row, column);
+      const cellValue = readOwnValue(row, column);
+      const isUnsignedRefund =
+        status === "refund" && cellValue > 0 && !DEDUCTED_KINDS.includes(kind);
+      const value = isUnsignedRefund ? -cellValue : cellValue;
       if (value !== 0) figuresByKind[kind].push({ row, column, date, value });
     }
     if (saleKind === null) return "notSales";

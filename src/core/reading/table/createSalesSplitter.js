@@ -1,5 +1,5 @@
 import { memoize } from "../values/memoize";
-import { findSaleTypeRule } from "../vocabulary/reportLabels";
+import { findSaleTypeRule } from "../vocabulary/reportValues";
 import { findColumn, getCellText } from "./assignColumnRoles";
 
 const listChoices = (names, isRetail) =>

@@ -4,12 +4,12 @@ import { memoize } from "../values/memoize";
 import { startsWithDate } from "../values/parseDates";
 import { isBlankCell } from "../values/parseFigures";
 import { createLabelKey, matchesLabel } from "../vocabulary/labelKeys";
+import { findReportRules } from "../vocabulary/reportLabels";
 import {
-  findReportRules,
+  findHeadingStaffName,
   findSaleTypeRule,
   SALON_TERM_PATTERN,
-  STAFF_HEADING_PATTERN,
-} from "../vocabulary/reportLabels";
+} from "../vocabulary/reportValues";
 
 const VALUE_PATTERN = /^(?:USD)?[^a-z\d]*\d/i;
 const PERSON_NAME_PATTERN = /^[A-Z][^\s\d:]+(,? [A-Z][^\s\d:]*){1,2}$/;
@@ -32,9 +32,9 @@ export function scoreHeader(cells, findRules = findHeaderRules) {
 // Applies a row without figures ("Employee: Ana Ruiz", "Products") to the rows under it.
 function applyHeading(heading, texts, isAboveFirstTable) {
   const staffName = [texts.slice(0, 2).join(texts[0].endsWith(":") ? " " : ": "), ...texts]
-    .map((text) => STAFF_HEADING_PATTERN.exec(text)?.[1])
-    .findLast(Boolean);
-  if (staffName) return { ...heading, staffName: /^all\b/i.test(staffName) ? "" : staffName };
+    .map(findHeadingStaffName)
+    .findLast((name) => name !== null);
+  if (staffName !== undefined) return { ...heading, staffName };
   if (texts.length > 1) return heading;
 
   const [text] = texts;
@@ -54,6 +54,18 @@ function findUnknownHeaderIndex(grid) {
   return grid.slice(0, Math.max(bodyIndex, 0)).findLastIndex(isWide);
 }
 
+// Repeated names ("Qty", "Sales") are told apart by the merged cells of the row above them.
+function prefixGroupNames(names, groupNames = []) {
+  if (groupNames.filter((name) => findSaleTypeRule(name)).length < 2) return names;
+  return names.map((name, index) => {
+    const isRepeated = names.indexOf(name) !== names.lastIndexOf(name);
+    const groupName = groupNames.slice(0, index + 1).findLast(Boolean);
+    return name && isRepeated && groupName
+      ? `${groupName} ${name}`
+      : name || (groupNames[index] ?? "");
+  });
+}
+
 function splitTables(grid, isHeaderRow, initialTable = null) {
   const tablesByHeader = new Map(initialTable ? [["", initialTable]] : []);
   const titleRows = [];
@@ -65,7 +77,10 @@ function splitTables(grid, isHeaderRow, initialTable = null) {
     if (!hasValue && isHeaderRow(cells, index, table)) {
       const headerKey = cells.map(createLabelKey).join().replace(/,+$/, "");
       if (!tablesByHeader.has(headerKey))
-        tablesByHeader.set(headerKey, { headers: cells, rows: [] });
+        tablesByHeader.set(headerKey, {
+          headers: prefixGroupNames(cells, grid[index - 1]),
+          rows: [],
+        });
       table = tablesByHeader.get(headerKey);
       return;
     }

@@ -14,6 +14,7 @@ const EXCLUSION_REASONS = {
   otherStaff: "someone else's",
   noStaff: "no staff name",
   notSales: "neither a service nor retail",
+  notWorked: "breaks and time off",
   otherTable: "in another table",
 };
 
@@ -58,6 +59,7 @@ function mergeTableResults(results) {
     isSalesUndivided,
     retailChoices,
     questions,
+    checks: usedResults.flatMap((result) => result.checks),
     excludedRows: describeExcludedRows([...excludedCounts, { otherTable }]),
     unreadableCells: usedResults.flatMap((result) => result.unreadableCells),
   };

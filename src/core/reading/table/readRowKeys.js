@@ -68,8 +68,13 @@ export function readRowDates(rows, columns, request) {
   return { texts, dates: texts.map((text) => dates.get(text)), dateOrder, questions };
 }
 
-export function createNameKey(name) {
+function createNameKey(name) {
   return name.toLowerCase().replace(/[\s.,]/g, "");
+}
+
+export function findChosenStaffName(staffNames, options) {
+  const chosenKey = createNameKey(options.staffName ?? "");
+  return staffNames.find((name) => createNameKey(name) === chosenKey) ?? null;
 }
 
 // Returns a name for each of `rows`, in its first spelling, or "" where a row has none.

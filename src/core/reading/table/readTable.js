@@ -2,9 +2,10 @@ import { removeDuplicates, sumBy } from "../../../helpers/collections";
 import { getRoleUnit } from "../columnRoles";
 import { isBlankCell } from "../values/parseFigures";
 import { assignColumnRoles, findColumn, getCellText } from "./assignColumnRoles";
+import { checkSalesColumn } from "./checkSalesColumn";
 import { collectFigures, findIncludedColumn } from "./collectFigures";
 import { createValueReader } from "./createValueReader";
-import { createNameKey, readRowDates, readRowStaff } from "./readRowKeys";
+import { findChosenStaffName, readRowDates, readRowStaff } from "./readRowKeys";
 import { separateTotalRows } from "./separateTotalRows";
 import { transposeSummary } from "./transposeSummary";
 
@@ -24,8 +25,7 @@ function describeShiftedRow({ rowNumber, cells }, columns) {
 function selectRecords(detailRows, columns, request) {
   const rowStaff = readRowStaff(detailRows, columns);
   const staffNames = removeDuplicates(rowStaff).filter(Boolean);
-  const chosenNameKey = createNameKey(request.options.staffName ?? "");
-  const staffName = staffNames.find((name) => createNameKey(name) === chosenNameKey) ?? null;
+  const staffName = findChosenStaffName(staffNames, request.options);
   const { texts, dates, dateOrder, questions } = readRowDates(detailRows, columns, request);
   const dateColumn = findColumn(columns, "date") ?? { header: "Date" };
 
@@ -117,6 +117,7 @@ export function readTable(sourceTable, request) {
     groups,
     columns,
     figureRows: rows,
+    checks: checkSalesColumn(selected.records, columns),
     excludedCounts: { total: totalRows.length, ...excludedCounts },
     unreadableCells: [...selected.unreadableCells, ...unreadableFigures],
     questions: [...selected.questions, ...valueReader.questions],

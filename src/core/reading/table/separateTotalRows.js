@@ -1,11 +1,17 @@
+import { getRoleUnit } from "../columnRoles";
 import { memoize } from "../values/memoize";
 import { startsWithDate } from "../values/parseDates";
-import { POSSIBLE_TOTAL_PATTERN, TOTAL_PATTERN } from "../vocabulary/reportLabels";
+import { findReportRules } from "../vocabulary/reportLabels";
+import { POSSIBLE_TOTAL_PATTERN, TOTAL_PATTERN } from "../vocabulary/reportValues";
 import { findColumn, getCellText } from "./assignColumnRoles";
 
 // From the finest to the coarsest. A detail row fills the finest level that its table has.
 const KEY_ROLE_LEVELS = [["item", "receipt"], ["date"], ["staff", "category"]];
 const TIME_OF_DAY_PATTERN = /\d:\d\d/;
+
+// A summary line under the table, such as "Service sales, 140".
+const namesFigure = (text) =>
+  /^\D+$/.test(text) && findReportRules(text).some(({ role }) => getRoleUnit(role));
 
 function createKeyTest(columns) {
   const keyColumns = KEY_ROLE_LEVELS.map((roles) =>
@@ -26,6 +32,7 @@ function createMarkerTest(columns) {
 
   return (row) => {
     const dateText = getCellText(row, dateColumn);
+    if (namesFigure(dateText)) return true;
     const isCandidate =
       !dateText ||
       POSSIBLE_TOTAL_PATTERN.test(dateText) ||

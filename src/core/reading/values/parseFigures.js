@@ -9,6 +9,9 @@ const SUBCENT_PATTERN = /(\.\d\d)(\d+)/;
 const WORDED_DURATION_PATTERN =
   /^(?:([\d.:]+) ?h(?:ours?|rs?)?\.?)?,? ?(?:(\d+) ?m(?:in(?:ute)?s?)?)?$/i;
 
+// Faint separators are recognized as spaces: "1 415 25".
+export const SPACED_FIGURE_PATTERN = /^(-?\$?\d{1,3}(?:[ ,]\d{3})*) (\d\d|\d\d00)$/;
+
 export function isBlankCell(text) {
   return BLANK_PATTERN.test(text);
 }
@@ -57,7 +60,10 @@ export function parseCellValue(text, unit, decimalSeparator = ".") {
 // Normalizes the symbols and separators of a recognized figure. A letter among the digits is never
 // replaced, so such a figure stays unparsable, unless the whole figure is zero.
 export function normalizeFigureText(text) {
-  const compactText = text.replace(/[\s*]/g, "").replace(/^([-−(]?)S/, "$1$$");
+  const compactText = text
+    .replace(SPACED_FIGURE_PATTERN, "$1.$2")
+    .replace(/[\s*]/g, "")
+    .replace(/^([-−(]?)S/, "$1$$");
   const balancedText = /^[^(]*\)$|^\([^)]*$/.test(compactText)
     ? compactText.replace(/[()]/, "")
     : compactText;

@@ -1,11 +1,11 @@
-import { createLabelKey, findRule, matchAnywhere, matchWhole } from "./labelKeys";
+import { createLabelKey, matchAnywhere, matchWhole } from "./labelKeys";
 
-const SALES = "(sales?|revenue|rev|amount|amt|totals?|income|dollars|price)";
-const SERVICE = "(services?|svcs?|serv)";
-const RETAIL = "(retail( products?)?|products?|prod|merchandise)";
-const TIPS = "(tips?|gratuity|gratuities)";
+export const SALES = "(sales?|revenue|rev|amount|amt|totals?|income|dollars|price)";
+export const SERVICE = "(services?|svcs?|serv)";
+export const RETAIL = "(retail( products?)?|products?|prod|merchandise)";
+export const TIPS = "(tips?|gratuity|gratuities)";
 const TIPS_SUFFIX = "(amount|amt|revenue|total|earned|received|collected|declared|owed|paid)?";
-const CARD = "(credit|debit|card|cc|charged?|non cash|transaction|paycheck)+";
+export const CARD = "(credit|debit|card|cc|charged?|non cash|transaction|paycheck)+";
 const HOURS = "(hours|hrs)";
 const HOURS_FORMAT = "(h|hrs|hours|decimal|h?hmm(ss)?)?";
 const RECEIPT = "(ticket|tkt|receipt|invoice|transaction|trans|txn|order|sale|checkout)";
@@ -150,6 +150,7 @@ export const REPORT_LABEL_RULES = [
   ...defineRules("status", ANY, {
     label:
       `(${RECEIPT}|appointment|appt|payment|booking|shift)? (status|state)|event type` +
+      "|(pay|earnings?) (code|type)|(time|hours|entry|shift) type" +
       "|(is )?(void(ed)?|cancell?ed|deleted|no show)",
     isPart: true,
   }),
@@ -168,42 +169,7 @@ export const REPORT_LABEL_RULES = [
   ),
 ];
 
-// Values of a type or category column, and the headings of a report's sections.
-const SALE_TYPE_RULES = [
-  { kind: "serviceSales", pattern: matchWhole(`${SERVICE} (${SALES}|add ons?)?`, "add ons?") },
-  { kind: "retailSales", pattern: matchWhole(`${RETAIL} (${SALES}|items?)?`, "retail.*|.*retail") },
-  { kind: "tipsCash", pattern: matchWhole(`cash ${TIPS}`) },
-  { kind: "tipsCard", pattern: matchWhole(`(${CARD})? ${TIPS}`) },
-  { kind: "retailRefunds", pattern: matchWhole(`${RETAIL} (refund|return)s?`) },
-  { kind: "serviceRefunds", pattern: matchWhole(`${SERVICE}? refunds?`) },
-  {
-    kind: null,
-    pattern: matchWhole(
-      "(gift (card|cert(ificate)?)|voucher|package|membership|deposit)s? (sales?)?",
-      "(sales )?tax(es)?|(cancellation|no show|booking)? fees?",
-    ),
-  },
-];
-
-export const VOID_PATTERN = matchAnywhere(
-  "^(is|late)?(void|cancel|deleted|no show|declined|failed)",
-);
-export const REFUNDED_PATTERN = matchWhole("(fully )?refunded");
-export const AFFIRMATIVE_PATTERN = /^(true|yes|y|t|x|1)$/i;
-export const TOTAL_PATTERN = /^((grand|sub|report|overall)[ -]?)?totals?( ?for.*| ?[:(-].*)?$/i;
-// Product names can match too ("Total Results Shampoo"), so a match needs other evidence.
-export const POSSIBLE_TOTAL_PATTERN =
-  /^(grand ?|sub[ -]?)?total|totals?:?$|^(sum|average|avg|all)\b/i;
-export const STAFF_HEADING_PATTERN =
-  /^(?:staff|employee|stylist|provider|team|technician)(?: ?member)?(?: ?name)? ?: ?(\D.*)$/i;
-export const SALON_TERM_PATTERN = matchAnywhere(
-  "hair|cut|colou?r|styl|treatment|wax|nail|skin|care|salon|studio|week|report|summary|sales",
-  "service|product|total|time|page|note",
-);
-
 export function findReportRules(label) {
   const key = createLabelKey(label).replace(UNIT_SUFFIX_PATTERN, "");
   return REPORT_LABEL_RULES.filter((rule) => rule.pattern.test(key));
 }
-
-export const findSaleTypeRule = (label) => findRule(SALE_TYPE_RULES, label);

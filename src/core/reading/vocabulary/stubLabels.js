@@ -133,6 +133,10 @@ const COMMISSION_TYPE_RULES = [
 const SECTION_RULES = [
   { section: "yearToDate", pattern: matchWhole(`.?.?.?.?(${YEAR}) (totals?|summary|earnings)?`) },
   {
+    section: "current",
+    pattern: matchWhole("current (pay)? (period)?", "this (pay)? (period|check)"),
+  },
+  {
     section: "mixed",
     pattern: matchWhole("earnings? (and|taxes)+ (deductions|taxes)", "(pay|check)? summary"),
   },
