@@ -23,6 +23,8 @@ const MAX_COLUMN_CAPTION_DISTANCE = 10;
 const MAX_BASELINE_OFFSET = 1.1;
 const MAX_LABEL_GAP = 1.5;
 
+const MAX_BELOW_GAP_RATIO = 0.7;
+
 export const isAmountLike = (figure) => /\$|[.,:] ?\w/.test(figure.text);
 
 function splitLine({ phrases }) {
@@ -89,7 +91,10 @@ export function createCaptionFinder(lines, rows) {
       findWrappedText(cell, findCell(cell, cells, MAX_CAPTION_DISTANCE), findCell),
     );
     // A label is above its figure unless the text below is clearly nearer.
-    const maxGapBelow = Math.min(cell.height * MAX_LABEL_GAP, (above?.gap ?? Infinity) * 0.7);
+    const maxGapBelow = Math.min(
+      cell.height * MAX_LABEL_GAP,
+      (above?.gap ?? Infinity) * MAX_BELOW_GAP_RATIO,
+    );
     return below?.gap < maxGapBelow ? below : above;
   }
 

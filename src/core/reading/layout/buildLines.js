@@ -6,6 +6,9 @@ import { straightenBoxes } from "./straightenBoxes";
 const MIN_COLUMN_GAP = 1;
 const MAX_WORD_GAP = 1.75;
 const MAX_SPLIT_PHRASE_GAP = 0.4;
+// In text heights.
+const MAX_LINE_OFFSET = 0.56;
+
 const CHARACTER_ASPECT_RATIO = 1.5;
 const MAX_WORD_LENGTH = 10;
 // "Peri0d", "t0", "0f": a zero in a word would join the figure or date that follows it.
@@ -22,7 +25,11 @@ function getLinkCost(line, box) {
   const overlap = lastBox.right - box.left;
   if (overlap > Math.min(box.height * 1.5, (box.right - box.left) * 0.8)) return Infinity;
   const offsets = line.slice(-2).map((other) => {
-    const tolerance = Math.min((other.height + box.height) * 0.28, other.height, box.height);
+    const tolerance = Math.min(
+      ((other.height + box.height) / 2) * MAX_LINE_OFFSET,
+      other.height,
+      box.height,
+    );
     return Math.abs(other.centerY - box.centerY) / tolerance;
   });
   const offset = Math.min(...offsets);

@@ -16,6 +16,7 @@ import { getHorizontalGap, mergeBoundingBoxes } from "../pageGeometry";
 
 // In text heights, between the centers of two lines of one wrapped text.
 export const MAX_WRAP_DISTANCE = 1.75;
+const MAX_SAME_LINE_DISTANCE = 0.5;
 
 export function mergeCells(cells) {
   if (cells.length === 1) return cells[0];
@@ -39,6 +40,14 @@ export function getVerticalDistance(upper, lower) {
   return (2 * (lower.centerY - upper.centerY)) / (upper.height + lower.height);
 }
 
+export function isAbove(upper, lower) {
+  return getVerticalDistance(upper, lower) > MAX_SAME_LINE_DISTANCE;
+}
+
+export function overlapsCell(first, second) {
+  return getHorizontalGap(first, second) < 0 && !isAbove(first, second) && !isAbove(second, first);
+}
+
 export function findMinimum(items, getCost) {
   let best = { item: null, cost: Infinity };
   for (const item of items) {
@@ -52,7 +61,9 @@ function findNeighbor(cell, cells, direction, maxDistance) {
   return findMinimum(cells, (other) => {
     const distance = direction * getVerticalDistance(cell, other);
     const isNeighbor =
-      distance > 0.5 && distance <= maxDistance && getHorizontalGap(cell, other) < 0;
+      distance > MAX_SAME_LINE_DISTANCE &&
+      distance <= maxDistance &&
+      getHorizontalGap(cell, other) < 0;
     return isNeighbor ? distance : Infinity;
   });
 }

@@ -7,6 +7,9 @@ import { mergeCells } from "../layout/cells";
 import { readGrid } from "../table/readGrid";
 import { findSummaryRule, readSummaryFigures } from "./readSummaryFigures";
 
+// Of the rows' sum. A smaller total is a subtotal.
+const MIN_GRAND_TOTAL_SHARE = 0.8;
+
 function createTableFinding({ row, column, date = null, value }, { kind, valueColumnIndex }, grid) {
   const { cells } = grid[row.rowNumber - 1];
   const contextCells = cells.filter(Boolean);
@@ -66,11 +69,12 @@ function readGroup(group, summaryFindings, grid) {
     ...summaries.filter((finding) => !finding.isSalesUndivided || coversColumn),
     ...(coversColumn ? columnTotals : []),
   ];
-  // A total that a misread row keeps from matching is still the only total, or the largest by far.
+  // A grand total is suggested, with a failed check, even when a misread row breaks the sum.
   const largestTotal = ownTotals.find(
     ({ value }) => value && ownTotals.every((other) => other.value <= value),
   );
-  const isGrandTotal = !isFiltered && (ownTotals.length === 1 || largestTotal?.value > sum * 0.8);
+  const isGrandTotal =
+    !isFiltered && (ownTotals.length === 1 || largestTotal?.value > sum * MIN_GRAND_TOTAL_SHARE);
   const total =
     [...columnTotals, ...summaries].find(({ value }) => value === sum) ??
     (isGrandTotal ? largestTotal : null);

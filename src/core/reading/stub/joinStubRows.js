@@ -2,6 +2,7 @@
 import {
   findMinimum,
   getVerticalDistance,
+  isAbove,
   MAX_WRAP_DISTANCE,
   mergeWrappedCells,
 } from "../layout/cells";
@@ -12,6 +13,8 @@ import { findColumnRole, splitHeaderCell } from "./findStubHeaders";
 // In text heights.
 const MAX_DETAIL_DISTANCE = 3.6;
 const MAX_INDENT = 2;
+// The lines of a wrapped label are at most this share of the row spacing apart.
+const WRAP_SPACING_RATIO = 0.87;
 
 function findOwnKind(label) {
   const rule = findStubRule(label.text);
@@ -22,48 +25,48 @@ function isHeading({ label }) {
   return findSection(label.text) !== null || splitHeaderCell(label)[0].role === "label";
 }
 
+// Returns Infinity unless one label starts under the other.
+function getLabelDistance(first, second) {
+  const isAligned = Math.abs(first.left - second.left) < first.height * MAX_INDENT;
+  return isAligned ? Math.abs(getVerticalDistance(first, second)) : Infinity;
+}
+
+// Returns the row whose label wraps onto `fragment`, a label without figures, or null.
+function findWrappedRow(fragment, figureRows) {
+  const row = findMinimum(figureRows, ({ label }) => {
+    const distance = getLabelDistance(label, fragment);
+    if (distance >= MAX_WRAP_DISTANCE) return Infinity;
+    const completesLabel = !findOwnKind(label) && findOwnKind(mergeWrappedCells([label, fragment]));
+    return completesLabel ? distance * WRAP_SPACING_RATIO : distance;
+  });
+  if (!row || !findOwnKind(fragment) || !findOwnKind(row.label)) return row;
+
+  // Two complete labels at the table's usual spacing are two rows, one of them blank.
+  const rowSpacings = figureRows
+    .filter((other) => other !== row)
+    .flatMap(({ label }) => [
+      getLabelDistance(label, fragment),
+      getLabelDistance(label, row.label),
+    ]);
+  const isTight =
+    getLabelDistance(row.label, fragment) < Math.min(...rowSpacings) * WRAP_SPACING_RATIO;
+  return isTight ? row : null;
+}
+
 function joinWrappedLabels(rows, headers) {
   const figureRows = rows.filter((row) => row.label && row.figures.length > 0);
-  const isInHeader = ({ label }) =>
-    headers.some(
-      (columns) =>
-        columns.length > 1 &&
-        columns.some(
-          (column) => column.centerY === label.centerY && getHorizontalGap(column, label) < 0,
-        ),
-    );
-  const fragments = rows.filter(
-    (row) => row.figures.length === 0 && !isHeading(row) && !isInHeader(row),
-  );
+  const headerColumns = headers.filter((columns) => columns.length > 1).flat();
+  const isFragment = (row) =>
+    row.label &&
+    row.figures.length === 0 &&
+    !isHeading(row) &&
+    !headerColumns.some((column) => overlapsCell(column, row.label));
 
-  for (const fragment of fragments) {
-    const getDistance = ({ label }) =>
-      Math.abs(label.left - fragment.label.left) < label.height * MAX_INDENT
-        ? Math.abs(getVerticalDistance(label, fragment.label))
-        : Infinity;
-    const joinLabels = ({ label }) => mergeWrappedCells([label, fragment.label]);
-    const completesLabel = (row) => !findOwnKind(row.label) && findOwnKind(joinLabels(row));
-    const nearRows = figureRows.filter((row) => getDistance(row) < MAX_WRAP_DISTANCE);
-    const row = findMinimum(
-      nearRows,
-      (other) => getDistance(other) * (completesLabel(other) ? 0.85 : 1),
-    );
+  for (const fragmentRow of rows.filter(isFragment)) {
+    const row = findWrappedRow(fragmentRow.label, figureRows);
     if (!row) continue;
-
-    // Two complete labels at the table's usual spacing are two rows, one of them blank.
-    const rowSpacing = Math.min(
-      ...figureRows
-        .filter((other) => other !== row && getDistance(other) < Infinity)
-        .map((other) =>
-          Math.min(getDistance(other), Math.abs(getVerticalDistance(other.label, row.label))),
-        ),
-    );
-    const isTight = getDistance(row) < rowSpacing * 0.88;
-    const areBothComplete = findOwnKind(fragment.label) && findOwnKind(row.label);
-    if (isTight || !areBothComplete) {
-      row.label = joinLabels(row);
-      fragment.label = null;
-    }
+    row.label = mergeWrappedCells([row.label, fragmentRow.label]);
+    fragmentRow.label = null;
   }
 }
 
@@ -79,7 +82,7 @@ function joinDetailLines(rows, findCaption) {
     const firstCell = row.label ?? row.figures[0];
     const parent = parentRows.findLast(({ row: { label } }) => label.left < firstCell.right);
     const distance = parent ? getVerticalDistance(parent.lastCell, firstCell) : Infinity;
-    const isBelowLabel = parent && getVerticalDistance(parent.row.label, firstCell) > 0.5;
+    const isBelowLabel = parent && isAbove(parent.row.label, firstCell);
     if (distance > MAX_DETAIL_DISTANCE || !isBelowLabel || !findOwnKind(parent.row.label)) continue;
     if (isHeading(parent.row)) continue;
 
@@ -106,9 +109,6 @@ function joinDetailLines(rows, findCaption) {
 export function joinStubRows({ rows: pageRows, findCaption }, headers) {
   const rows = pageRows.map((row) => ({ ...row, figures: [...row.figures] }));
   joinDetailLines(rows, findCaption);
-  joinWrappedLabels(
-    rows.filter((row) => row.label),
-    headers,
-  );
+  joinWrappedLabels(rows, headers);
   return rows.filter((row) => row.label || row.figures.length > 0);
 }

@@ -1,8 +1,9 @@
 import { isAmountLike } from "../layout/buildLabelledRows";
-import { getVerticalDistance, mergeCells } from "../layout/cells";
-import { getCenterX, getHorizontalGap } from "../pageGeometry";
+import { isAbove, mergeCells } from "../layout/cells";
+import { getCenterX } from "../pageGeometry";
 import { findSection, findStubRule, isYearToDate } from "../vocabulary/stubLabels";
 import { assignFigureRoles } from "./assignFigureRoles";
+import { createSectionFinder } from "./createSectionFinder";
 import { findColumnRole, findStubHeaders, isAmountColumn, isFigureColumn } from "./findStubHeaders";
 import { joinStubRows } from "./joinStubRows";
 
@@ -22,13 +23,6 @@ import { joinStubRows } from "./joinStubRows";
 
 // In text heights.
 const MAX_HEADER_OVERHANG = 4;
-const MAX_MARGIN_HEADING_GAP = 6;
-const MAX_HEADING_DISTANCE = 3;
-// These words head a section over labels, but a column over figures.
-const TIME_SECTIONS = ["current", "yearToDate"];
-const PAY_ROW_KINDS = ["paidHourly", "paidCommission"];
-
-const isAbove = (upper, lower) => getVerticalDistance(upper, lower) > 0.5;
 
 // A text column after the amounts starts the next of two side-by-side tables.
 function cutAtNextTable(columns) {
@@ -58,30 +52,6 @@ function findRowColumns({ label, figures }, headers) {
   );
 }
 
-function findRowHeading({ label, figures }, headings, columns) {
-  const span = mergeCells([label, ...figures]);
-  const isColumnName = (heading) =>
-    columns.length > 1 &&
-    columns.some(
-      (column) =>
-        getHorizontalGap(column, heading) < 0 &&
-        Math.abs(getVerticalDistance(heading, column)) < 0.5,
-    );
-  const coversRow = (heading) => {
-    if (TIME_SECTIONS.includes(heading.section)) return getHorizontalGap(heading, label) < 0;
-    const isInMargin =
-      heading.right < label.left &&
-      label.left - heading.right < label.height * MAX_MARGIN_HEADING_GAP;
-    return (
-      (isInMargin && heading.isFirstInLine) ||
-      (getHorizontalGap(heading, span) < 0 && !isColumnName(heading))
-    );
-  };
-  const candidates = headings.filter((heading) => !isAbove(label, heading) && coversRow(heading));
-  // Of two headings on one line, the first is over the row's label.
-  return candidates.find((heading) => !isAbove(heading, candidates.at(-1))) ?? null;
-}
-
 // Adds a description column to its type column: "Commission" and "Retail".
 function extendLabel({ label, precedingText }, headers) {
   if (!precedingText || findSection(precedingText.text)) return label;
@@ -94,45 +64,19 @@ function extendLabel({ label, precedingText }, headers) {
   return isExtended ? mergeCells([precedingText, label]) : label;
 }
 
-// An app prints a section's total beside its heading; on paper, the total follows the rows.
-function isSectionHeading({ label, figures }, index, rows) {
-  const section = label && findSection(label.text);
-  if (!section || figures.length === 0) return Boolean(section);
-  if (figures.length > 1 || TIME_SECTIONS.includes(section)) return false;
-  const isPayRow = (row) =>
-    row.label &&
-    row.figures.length > 0 &&
-    PAY_ROW_KINDS.includes(findStubRule(row.label.text)?.kind);
-  return section !== "earnings" || !rows.slice(0, index).some(isPayRow);
-}
-
 function readTableRows(rows, headers, lines) {
-  const firstCells = new Set(lines.map((line) => line.cells[0]));
-  const headings = rows.filter(isSectionHeading).map(({ label }) => ({
-    ...label,
-    section: findSection(label.text),
-    isFirstInLine: firstCells.has(label),
-  }));
+  const findRowSection = createSectionFinder(rows, lines);
   const closedTables = new Set();
 
   return rows
     .filter((row) => row.label && row.figures.length > 0)
     .map((row) => {
       const columns = findRowColumns(row, headers);
-      const heading = findRowHeading(row, headings, columns);
+      const { table, section } = findRowSection(row, columns);
       const label = extendLabel(row, headers);
       const rule = findStubRule(label.text);
       const roles = assignFigureRoles(row.figures, columns);
 
-      const rateColumn = columns.find(({ role }) => role === "rate");
-      const startsEarnings =
-        rateColumn &&
-        columns.some(({ role }) => role === "hours") &&
-        (!heading ||
-          (heading.section !== "mixed" &&
-            getVerticalDistance(heading, rateColumn) > MAX_HEADING_DISTANCE));
-      const table = startsEarnings ? rateColumn : heading;
-      const section = startsEarnings ? "earnings" : (heading?.section ?? null);
       const isClosed = closedTables.has(table);
       // The earnings end at a tax or at their total, unless the total is the heading itself.
       const isTotal = rule?.kind === "paidGross" && !roles.rate && isAbove(table ?? label, label);

@@ -65,7 +65,10 @@ function describeColumn({ headers, rows }, index, docType) {
   const saleKinds = content === "text" ? values.map((value) => findSaleTypeRule(value)?.kind) : [];
   const holdsSaleTypes =
     saleKinds.includes("serviceSales") && saleKinds.filter(Boolean).length > values.length / 2;
-  const holdsStatuses = /type$/i.test(headers[index]) && values.some(findRowStatus);
+  const holdsStatuses =
+    /type$/i.test(headers[index]) &&
+    !saleKinds.includes("serviceSales") &&
+    values.some(findRowStatus);
   const effectiveHeader =
     (holdsSaleTypes && "Type") || (holdsStatuses && "Status") || headers[index];
   const rule = findColumnRule(effectiveHeader, content, docType);

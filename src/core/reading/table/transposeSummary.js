@@ -8,7 +8,9 @@ const MAIN_ROLES = ["serviceSales", "sales", "hours"];
 // A summary names its figures down a column ("Service sales", "Tips"). Returns it as a table with
 // one column per row, so that the header rules apply to those names, or null for any other table.
 export function transposeSummary({ rows }, columns, docType) {
-  const hasRowKey = ["date", "receipt", "staff"].some((role) => findColumn(columns, role));
+  const hasRowKey = ["date", "receipt", "staff", "status"].some((role) =>
+    findColumn(columns, role),
+  );
   if (hasRowKey || rows.length > MAX_SUMMARY_ROWS) return null;
 
   const labelIndex = columns.findIndex((column) => column.sampleValues.length > 0);

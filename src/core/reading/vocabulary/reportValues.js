@@ -14,7 +14,7 @@ const SALE_TYPE_RULES = [
     kind: null,
     pattern: matchWhole(
       "(gift (card|cert(ificate)?)|voucher|package|membership|deposit)s? (sales?)?",
-      "(sales )?tax(es)?|(cancellation|no show|booking)? fees?",
+      "(sales )?tax(es)?|(cancellation|no show|booking)? fees?|payments?|void(ed)?",
     ),
   },
 ];
