@@ -5,6 +5,7 @@ import {
   isAbove,
   MAX_WRAP_DISTANCE,
   mergeWrappedCells,
+  overlapsCell,
 } from "../layout/cells";
 import { getHorizontalGap } from "../pageGeometry";
 import { findSection, findStubRule } from "../vocabulary/stubLabels";
