@@ -24,6 +24,15 @@
         display: none;
       }
 
+      /* A browser scrolls a hidden overflow to reach a focused input, which would displace a sheet. */
+      #root [role="dialog"] > div {
+        overflow: clip !important;
+      }
+      div:has(> input[type="date"]:focus-visible) {
+        border-radius: 12px;
+        outline: 2px solid #c2410c;
+      }
+
       /* The transform makes the body the containing block of dialogs, which keeps them in the frame. */
       @media (min-width: 800px) {
         body {

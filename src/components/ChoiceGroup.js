@@ -38,7 +38,7 @@ function Choice({ choice, isSelected, isCompact, onPress }) {
             {choice.description && <Caption>{choice.description}</Caption>}
           </Column>
           <Icon
-            name={isSelected ? "circle-dot" : "circle"}
+            name={isSelected ? "circle-check" : "circle"}
             color={isSelected ? color : "inputBorder"}
           />
         </>

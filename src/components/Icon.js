@@ -11,7 +11,6 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import CircleDot from "lucide-react-native/icons/circle-dot";
 import CircleHelp from "lucide-react-native/icons/circle-help";
 import Clock from "lucide-react-native/icons/clock";
 import Coins from "lucide-react-native/icons/coins";
@@ -74,7 +73,6 @@ const ICONS = {
   circle: Circle,
   "circle-alert": CircleAlert,
   "circle-check": CircleCheck,
-  "circle-dot": CircleDot,
   "circle-help": CircleHelp,
   clock: Clock,
   coins: Coins,

@@ -2,6 +2,7 @@ import { OUTCOMES, PERIOD_STATUSES } from "../../constants/statuses";
 import { describeOutcome } from "../../core/pay/describeOutcome";
 import { formatLineFigures } from "../../core/pay/formatLine";
 import { formatDateRange } from "../../helpers/dates";
+import { formatCents } from "../../helpers/money";
 import useAnnounceMessage from "../../hooks/useAnnounceMessage";
 import Caption from "../Caption";
 import Card from "../Card";
@@ -29,6 +30,12 @@ export default function AnswerCard({ period, comparison }) {
       <Column role="status">
         <Heading variant="headline">{headline}</Heading>
       </Column>
+      {comparison.isPartial && comparison.total.expected !== null && (
+        <Caption>
+          Expected so far: {formatCents(comparison.total.expected)}, from the lines that can be
+          worked out.
+        </Caption>
+      )}
       {!comparison.isPartial && (
         <>
           <Divider />

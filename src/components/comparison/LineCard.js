@@ -64,12 +64,12 @@ export default function LineCard({ line, isPartial = false, records, onOpenEntry
       >
         <Row>
           <IconChip icon={PAY_LINES[line.id]?.icon ?? "scale"} />
-          <Column fills>
+          <Row gap={4} wraps spreads fills>
             <AppText variant="strong">{line.label}</AppText>
-          </Column>
-          {isPartial && <StatusPill label="partial" tone="warning" />}
-          {line.difference < 0 && <StatusPill label="Less" tone="danger" />}
-          {line.difference > 0 && <StatusPill label="More" tone="info" />}
+            {isPartial && <StatusPill label="partial" tone="warning" />}
+            {line.difference < 0 && <StatusPill label="Less" tone="danger" />}
+            {line.difference > 0 && <StatusPill label="More" tone="info" />}
+          </Row>
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} color="textMuted" />
         </Row>
       </Touchable>

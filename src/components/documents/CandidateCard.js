@@ -65,7 +65,7 @@ function PendingCandidate({ candidate, label, page, onConfirm, onEdit, onDiscard
     <>
       <Row wraps>
         <IconChip icon={ENTRY_KINDS[proposedKind].icon} />
-        <Column basis={100}>
+        <Column basis={140}>
           <AppText variant="strong">{label}</AppText>
           {caption !== "" && <Caption>{caption}</Caption>}
         </Column>

@@ -19,8 +19,12 @@ function describeUnreadableCells(cells) {
   return messages.join("\n");
 }
 
-export default function ReadingNotices({ review: { period, source }, onReread }) {
+export default function ReadingNotices({ review: { period, source, candidates }, onReread }) {
   const { checks = [], excludedRows = [], unreadableCells = [] } = source.details;
+  // A candidate's own check is shown on its card.
+  const documentChecks = checks.filter(
+    ({ message, candidateIndex }) => candidates[candidateIndex]?.details.check?.message !== message,
+  );
   return (
     <>
       {isFromAnotherPeriod(source, period) && (
@@ -43,7 +47,7 @@ export default function ReadingNotices({ review: { period, source }, onReread })
         title={`Not counted: ${formatCount(unreadableCells.length, "cell")} that couldn't be read`}
         message={describeUnreadableCells(unreadableCells)}
       />
-      {checks.map(({ isConsistent, message }, index) => (
+      {documentChecks.map(({ isConsistent, message }, index) => (
         <Banner key={index} tone={isConsistent ? "success" : "warning"} message={message} />
       ))}
       <Banner message={excludedRows.map(({ message }) => message).join("\n")} />

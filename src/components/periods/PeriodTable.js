@@ -1,10 +1,11 @@
 import { StyleSheet } from "react-native";
+import { formatValue } from "../../core/entries/entryValues";
 import { sumPeriodFigures } from "../../core/periods/periodTotals";
 import { formatDateRange } from "../../helpers/dates";
-import { formatHours } from "../../helpers/hours";
 import { formatCents, formatSignedCents } from "../../helpers/money";
 import { formatCount } from "../../helpers/numbers";
 import AppText from "../AppText";
+import Caption from "../Caption";
 import Card from "../Card";
 import Column from "../Column";
 import { getDifferenceColor } from "../comparison/LineFigures";
@@ -19,8 +20,6 @@ const COLUMNS = [
   { label: "Gross", field: "recorded", format: formatCents },
   { label: "Expected", field: "expected", format: formatCents },
   { label: "Difference", field: "difference", format: formatSignedCents },
-  { label: "Hours", field: "hours", format: formatHours },
-  { label: "Per hour", field: "effectiveHourlyCents", format: formatCents },
 ];
 
 function toCells(figures) {
@@ -31,12 +30,20 @@ function toCells(figures) {
   }));
 }
 
+function describeHours({ hours, effectiveHourlyCents }) {
+  if (hours === null) return "No hours logged";
+  const rateText =
+    effectiveHourlyCents === null ? "" : ` · ${formatCents(effectiveHourlyCents)} an hour`;
+  return formatValue("hours", hours) + rateText;
+}
+
 function PeriodTableRow({ period, figures, onPress }) {
   const dates = formatDateRange(period.startDate, period.endDate);
   const cells = toCells(figures);
   const spokenParts = [
     dates,
     figures.isPartial && "partial",
+    describeHours(figures),
     ...cells.map(({ label, text }) => `${label} ${text}`),
   ];
   return (
@@ -50,6 +57,7 @@ function PeriodTableRow({ period, figures, onPress }) {
         <Row>
           <Column fills>
             <AppText variant="strong">{dates}</AppText>
+            <Caption>{describeHours(figures)}</Caption>
           </Column>
           {figures.isPartial && <StatusPill label="partial" tone="warning" />}
           <Icon name="chevron-right" size={18} color="textMuted" />
@@ -68,6 +76,7 @@ export default function PeriodTable({ rows, onOpenPeriod }) {
         <AppText variant="title">
           Total of {formatCount(totals.periodCount, "complete period")}
         </AppText>
+        <Caption>{describeHours(totals)}</Caption>
         <FigureCells cells={toCells(totals)} />
       </Column>
       {rows.map((row) => (

@@ -73,8 +73,8 @@ function PeriodComparison({ navigation }) {
             onOpenPeriod={(periodId) => navigation.navigate("Comparison", { periodId })}
           />
           <Caption>
-            Partial periods stay out of the total and the chart. Per hour is recorded gross pay
-            divided by hours.
+            Partial periods stay out of the total and the chart. The hourly figure is recorded gross
+            pay divided by hours.
           </Caption>
         </>
       )}
