@@ -1,6 +1,6 @@
 import { openDatabase } from "../api/openDatabase";
 import { STORAGE_KEYS } from "../constants/storageKeys";
-import { sweepUnreferencedFiles } from "./settings/storageCleanup";
+import { sweepUnreferencedFiles } from "./storageCleanup";
 import { loadEntitlement } from "./subscription/entitlement";
 
 // Reads local state only: start-up never waits for the store.

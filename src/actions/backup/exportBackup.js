@@ -1,7 +1,7 @@
 import { validateNewPassphrase } from "../../core/backup/passphrase";
 import { getToday } from "../../helpers/dates";
 import { CancellationError, throwIfInvalid, UserFacingError } from "../../helpers/errors";
-import { deleteFiles } from "../settings/storageCleanup";
+import { deleteFiles } from "../storageCleanup";
 import { createProgressReporter } from "./createProgressReporter";
 import { readBackupFile } from "./readBackupFile";
 import { wrapStorageError } from "./wrapStorageError";

@@ -4,7 +4,7 @@ import { createAbsencePredicate, summarizeMerge } from "../../core/backup/merge"
 import { readJsonItem } from "../../core/backup/payloadItems";
 import { UserFacingError } from "../../helpers/errors";
 import { markFreePeriodUsed } from "../subscription/freePeriod";
-import { deleteUnreferencedFiles } from "./deleteUnreferencedFiles";
+import { deleteUnreferencedFiles } from "../storageCleanup";
 import { runWithReader } from "./fileHandles";
 import { discardStagedBackup } from "./inspectBackup";
 import { wrapStorageError } from "./wrapStorageError";

@@ -6,7 +6,7 @@ import { classifyImport } from "../../core/reading/importLimits";
 import { formatDateRange, getTimestamp } from "../../helpers/dates";
 import { throwIfCancelled, UserFacingError } from "../../helpers/errors";
 import { createPeriod } from "../periods/periodActions";
-import { deleteFiles } from "../settings/storageCleanup";
+import { deleteFiles } from "../storageCleanup";
 import { readSource } from "./readSource";
 import { joinRecognizedText, recognizeImage, recognizePdf } from "./recognizePages";
 import { storeSourceFile } from "./sourceFiles";

@@ -4,7 +4,7 @@ import sourcesApi from "../../api/sourcesApi";
 import { rotateBoxClockwise } from "../../core/documents/boundingBoxes";
 import { formatCount } from "../../helpers/numbers";
 import { commitEntries } from "../entries/commitEntries";
-import { deleteFiles, purgeDeletedData } from "../settings/storageCleanup";
+import { deleteFiles, purgeDeletedData } from "../storageCleanup";
 import { loadReview } from "./loadReview";
 import { readSource, rememberStaffName } from "./readSource";
 import { joinRecognizedText, recognizeImage } from "./recognizePages";

@@ -6,7 +6,7 @@ import { getTimestamp } from "../../helpers/dates";
 import { UserFacingError } from "../../helpers/errors";
 import { formatCount } from "../../helpers/numbers";
 import { commitEntries } from "../entries/commitEntries";
-import { purgeDeletedData } from "../settings/storageCleanup";
+import { purgeDeletedData } from "../storageCleanup";
 import { canCreatePeriod } from "../subscription/entitlement";
 import { markFreePeriodUsed } from "../subscription/freePeriod";
 import { listSourcePaths } from "../documents/sourceFiles";

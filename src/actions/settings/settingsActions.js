@@ -2,7 +2,7 @@ import maintenanceApi from "../../api/maintenanceApi";
 import { STORAGE_KEYS } from "../../constants/storageKeys";
 import { getTimestamp } from "../../helpers/dates";
 import { CancellationError } from "../../helpers/errors";
-import { sweepUnreferencedFiles } from "./storageCleanup";
+import { sweepUnreferencedFiles } from "../storageCleanup";
 
 export function acknowledgeOnboarding({ keyValueStore }) {
   return keyValueStore.setItem(STORAGE_KEYS.onboardingAcknowledged, "true");

@@ -6,7 +6,7 @@ import {
   readDocumentDates,
   stageDocument,
 } from "../../actions/documents/importDocument";
-import { deleteUnreferencedFiles } from "../../actions/backup/deleteUnreferencedFiles";
+import { deleteUnreferencedFiles } from "../../actions/storageCleanup";
 import useRunAction from "../useRunAction";
 import useServices from "../useServices";
 

@@ -1,4 +1,4 @@
-import maintenanceApi from "../../api/maintenanceApi";
+import maintenanceApi from "../api/maintenanceApi";
 
 // The rows are already gone, so a file that cannot be deleted now is swept at the next launch.
 export async function deleteFiles({ files }, paths) {
@@ -16,4 +16,16 @@ export async function sweepUnreferencedFiles({ database, files }) {
     if (!referencedPaths.has(path)) await files.deleteFile(path);
   }
   await files.clearCache();
+}
+
+// Holds the database queue, so that no restore references a file between the check and the
+// deletion. Never rejects: start-up deletes any unreferenced file that remains.
+export function deleteUnreferencedFiles(services, paths) {
+  return services.database
+    .read(async (connection) => {
+      const referencedPaths = new Set(await maintenanceApi.listReferencedPaths(connection));
+      const unreferencedPaths = paths.filter((path) => !referencedPaths.has(path));
+      await deleteFiles(services, unreferencedPaths);
+    })
+    .catch(() => {});
 }
