@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Alert, Keyboard, Platform } from "react-native";
 import Touchable from "../src/components/Touchable";
-import { convertToIsoDate, convertToLocalDate, formatDate } from "../src/helpers/dates";
+import { convertToIsoDate, convertToLocalDate, formatDate, getToday } from "../src/helpers/dates";
 import IosCalendarModal from "./IosCalendarModal";
 
 // Without onError, the Android dialog fails silently.
@@ -12,7 +12,7 @@ function showOpenError() {
 
 export default function DatePicker({ label, value, onChange, children }) {
   const [isModalOpen, setIsModalOpen] = useState(false);
-  const localDate = convertToLocalDate(value);
+  const localDate = convertToLocalDate(value ?? getToday());
   const selectDate = (date) => onChange(convertToIsoDate(date));
 
   function openPicker() {
@@ -31,7 +31,11 @@ export default function DatePicker({ label, value, onChange, children }) {
 
   return (
     <>
-      <Touchable aria-label={label} aria-valuetext={formatDate(value)} onPress={openPicker}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={value ? formatDate(value) : "No date chosen"}
+        onPress={openPicker}
+      >
         {children}
       </Touchable>
       {isModalOpen && (

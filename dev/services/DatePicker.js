@@ -19,7 +19,7 @@ export default function DatePicker({ label, value, onChange, children }) {
       <input
         type="date"
         aria-label={label}
-        value={value}
+        value={value ?? ""}
         onClick={(event) => event.target.showPicker()}
         onChange={(event) => isIsoDate(event.target.value) && onChange(event.target.value)}
         style={INPUT_STYLE}

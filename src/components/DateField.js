@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { formatDate, formatWeekdayDate, getToday } from "../helpers/dates";
+import { formatDate, formatWeekdayDate } from "../helpers/dates";
 import useServices from "../hooks/useServices";
 import AppText from "./AppText";
 import Field from "./Field";
@@ -18,7 +18,7 @@ export default function DateField({
   const formatValue = showsWeekday ? formatWeekdayDate : formatDate;
   return (
     <Field label={label} error={error} {...fieldProps}>
-      <DatePicker label={label} value={value ?? getToday()} onChange={onChange}>
+      <DatePicker label={label} value={value} onChange={onChange}>
         <InputFrame hasError={Boolean(error)} style={styles.frame}>
           <AppText color={value ? "text" : "textMuted"} style={styles.value}>
             {value ? formatValue(value) : "Choose"}

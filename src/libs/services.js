@@ -142,7 +142,7 @@
 /**
  * @typedef {object} DatePickerProps
  * @property {string} label The accessible name.
- * @property {string} value YYYY-MM-DD.
+ * @property {string|null} value YYYY-MM-DD.
  * @property {(value: string) => void} onChange
  * @property {import("react").ReactNode} children The visible field; a tap on it opens the picker.
  */

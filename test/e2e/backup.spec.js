@@ -4,30 +4,14 @@ import { expect, SAMPLE_TERMS, test } from "./support/fixtures";
 
 const PASSPHRASE = "crème brûlée 💇 on Sundays";
 
-async function openBackupScreen(app) {
-  await app.pressButton("Settings");
-  await app.pressButton(/^Backup/);
-}
-
 async function exportBackup(app) {
-  await openBackupScreen(app);
+  await app.openBackupScreen();
   await app.fillFields({ Passphrase: PASSPHRASE, "Passphrase again": PASSPHRASE });
   await app.pressButton("Create backup");
   const backupFile = await app.downloadFile("Save to files");
   await expect(app.getText("Backup exported.")).toBeVisible();
   await app.returnToHistory();
   return backupFile;
-}
-
-async function chooseBackup(app, backupFile) {
-  await openBackupScreen(app);
-  await app.selectTab("Import");
-  await app.chooseFile(/^Choose a backup file/, backupFile);
-}
-
-async function submitPassphrase(app, passphrase) {
-  await app.fillFields({ Passphrase: passphrase });
-  await app.pressButton("Open backup");
 }
 
 async function deleteAllData(app) {
@@ -71,12 +55,12 @@ test("check 10: a backup restores both periods and their sources, and only with 
   const backupFile = await exportBackup(app);
   await deleteAllData(app);
 
-  await chooseBackup(app, backupFile);
-  await submitPassphrase(app, "not the passphrase");
+  await app.chooseBackup(backupFile);
+  await app.submitPassphrase("not the passphrase");
   await expect(page.getByRole("alert")).toContainText("Could not decrypt");
   expect(await readSourceBytes(app)).toEqual([]);
 
-  await submitPassphrase(app, PASSPHRASE);
+  await app.submitPassphrase(PASSPHRASE);
   await app.pressButton("Restore backup");
   await expect(page.getByRole("alert")).toContainText("Added 2 periods");
   await app.relaunchApp();
@@ -94,8 +78,8 @@ test("replace asks first, then brings back the backup's copy of a period", async
   await app.addEntry("Hours", "8");
   await app.returnToHistory();
 
-  await chooseBackup(app, backupFile);
-  await submitPassphrase(app, PASSPHRASE);
+  await app.chooseBackup(backupFile);
+  await app.submitPassphrase(PASSPHRASE);
   await app.selectChoice("Replace");
   await app.pressButton("Restore backup");
   await app.pressButton("Replace everything");
@@ -105,7 +89,7 @@ test("replace asks first, then brings back the backup's copy of a period", async
 });
 
 test("a short passphrase is refused", async ({ app, page }) => {
-  await openBackupScreen(app);
+  await app.openBackupScreen();
   await app.fillFields({ Passphrase: "too short", "Passphrase again": "too short" });
   await app.pressButton("Create backup");
   await expect(page.getByRole("alert")).toHaveText("Use at least 10 characters.");

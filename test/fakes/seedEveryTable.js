@@ -206,7 +206,13 @@ function createReport(period, stub) {
     redactions: [{ sourceId: stub.id, pageNumber: 1, bbox: NAME_BOX }],
     maskedFields: ["tips"],
     exportedAt: period.status === "reported" ? `${period.payDate}T20:00:00.000Z` : null,
-    details: { recipientName: "Dana" },
+    details: {
+      hasChosenItems: true,
+      inquiryBasis: "Hello,",
+      includedExplanationIds: [],
+      excludedPageKeys: [`${stub.id}:2`],
+      editedPageIds: [],
+    },
   };
 }
 

@@ -11,6 +11,8 @@ import Row from "../Row";
 
 const MAX_CHARTED_PERIODS = 26;
 const Y_AXIS_WIDTH = 52;
+const MAX_GROUP_WIDTH = 70;
+const DATE_LABEL_WIDTH = 44;
 const SECTION_COUNT = 3;
 const AXIS_STEP_CENTS = 10_000;
 const SERIES = [
@@ -29,8 +31,8 @@ export default function PayChart({ rows }) {
   if (chartedRows.length === 0) return null;
 
   const plotWidth = width - Y_AXIS_WIDTH;
-  const groupWidth = plotWidth / chartedRows.length;
-  const barWidth = Math.min(24, groupWidth * 0.35);
+  const groupWidth = Math.min(MAX_GROUP_WIDTH, plotWidth / chartedRows.length);
+  const barWidth = groupWidth * 0.35;
   const groupGap = groupWidth - 2 * barWidth - 1;
   const bars = chartedRows.flatMap(({ figures }) =>
     SERIES.map(({ field, color }, index) => ({
@@ -39,6 +41,7 @@ export default function PayChart({ rows }) {
       spacing: index === 0 ? 1 : groupGap,
     })),
   );
+  const labelInterval = Math.ceil(DATE_LABEL_WIDTH / groupWidth);
   const stepCents =
     Math.ceil(Math.max(1, ...bars.map(({ value }) => value)) / SECTION_COUNT / AXIS_STEP_CENTS) *
     AXIS_STEP_CENTS;
@@ -67,7 +70,7 @@ export default function PayChart({ rows }) {
               width={plotWidth}
               height={140}
               barWidth={barWidth}
-              initialSpacing={groupGap / 2}
+              initialSpacing={0}
               endSpacing={0}
               maxValue={stepCents * SECTION_COUNT}
               noOfSections={SECTION_COUNT}
@@ -85,18 +88,27 @@ export default function PayChart({ rows }) {
             />
           )}
         </View>
+        <Row gap={0} style={styles.dateAxis}>
+          {chartedRows
+            .filter((row, index) => index % labelInterval === 0)
+            .map(({ period }) => (
+              <Caption
+                key={period.id}
+                allowFontScaling={false}
+                style={[styles.axisText, { width: groupWidth * labelInterval }]}
+              >
+                {formatShortDate(period.startDate)}
+              </Caption>
+            ))}
+        </Row>
       </View>
-      <Row spreads style={styles.dateAxis}>
-        <Caption>{formatShortDate(chartedRows[0].period.startDate)}</Caption>
-        <Caption>{formatShortDate(chartedRows.at(-1).period.endDate)}</Caption>
-      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, borderRadius: 3 },
-  chart: { height: 164, overflow: "hidden" },
+  chart: { height: 176, overflow: "hidden" },
   axisText: { fontSize: 11 },
-  dateAxis: { marginTop: -14, paddingLeft: Y_AXIS_WIDTH },
+  dateAxis: { position: "absolute", left: Y_AXIS_WIDTH, bottom: 0 },
 });

@@ -194,6 +194,22 @@ export class AppDriver {
     await this.returnToHistory();
   }
 
+  async openBackupScreen() {
+    await this.pressButton("Settings");
+    await this.pressButton(/^Backup/);
+  }
+
+  async chooseBackup(backupFile) {
+    await this.openBackupScreen();
+    await this.selectTab("Import");
+    await this.chooseFile(/^Choose a backup file/, backupFile);
+  }
+
+  async submitPassphrase(passphrase) {
+    await this.fillFields({ Passphrase: passphrase });
+    await this.pressButton("Open backup");
+  }
+
   async downloadFile(buttonName) {
     const downloadPromise = this.page.waitForEvent("download", { timeout: 60_000 });
     await this.pressButton(buttonName);

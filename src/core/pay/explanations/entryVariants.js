@@ -15,18 +15,16 @@ import {
 import { roundHalfUp } from "../arithmetic";
 import { toEntryFigure, toHoursFigure } from "../figures";
 
-const OMITTABLE_KINDS = [
+const EARNING_KINDS = [
   "hours",
   "serviceSales",
   "retailSales",
   "tipsCard",
   "tipsCash",
-  "serviceRefunds",
-  "retailRefunds",
-  "productFees",
   "bonus",
   "otherPay",
 ];
+const DEDUCTION_KINDS = ["serviceRefunds", "retailRefunds", "productFees"];
 
 const replaceValue = (entry, value) => ({ ...entry, ...toValueFields(entry.kind, value) });
 const roundToHundredths = (hours) => roundHalfUp(convertHoursToFraction(hours).mul(100)) / 100;
@@ -59,8 +57,14 @@ function mergeEntries(entries) {
 // Variants with `omittedEntry` or `omittedDate` get their phrase from describeOmissions().
 export function listOmissionVariants({ entries }) {
   const mergedEntries = mergeEntries(entries);
+  // Leaving out the only entry of an earning is the same as leaving out its line.
+  const entriesByKind = groupBy(entries, ({ kind }) => kind);
   const entryVariants = mergedEntries
-    .filter((merged) => OMITTABLE_KINDS.includes(merged.kind))
+    .filter(
+      ({ kind }) =>
+        DEDUCTION_KINDS.includes(kind) ||
+        (EARNING_KINDS.includes(kind) && entriesByKind.get(kind).length > 1),
+    )
     .flatMap((merged) =>
       merged.members.map((member) => {
         const remainder = replaceValue(merged, getEntryValue(merged) - getEntryValue(member));
