@@ -5,9 +5,13 @@ export async function deleteFiles({ files }, paths) {
   await Promise.allSettled(paths.map((path) => files.deleteFile(path)));
 }
 
+// The cache can hold copies of the deleted documents, and reports made from them.
 export async function purgeDeletedData(services, paths) {
-  await deleteFiles(services, paths);
-  await services.database.read(maintenanceApi.truncateWriteAheadLog);
+  await Promise.allSettled([
+    deleteFiles(services, paths),
+    services.files.clearCache(),
+    services.database.read(maintenanceApi.truncateWriteAheadLog),
+  ]);
 }
 
 export async function sweepUnreferencedFiles({ database, files }) {

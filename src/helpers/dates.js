@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 // Local noon keeps the calendar day stable across daylight-saving transitions.
 export function convertToLocalDate(isoDate) {
@@ -27,8 +28,9 @@ export function isIsoDate(value) {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && convertToIsoDate(convertToLocalDate(value)) === value;
 }
 
+// Day arithmetic is in the calculation's inner loop, so it uses UTC timestamps and not dayjs.
 export function addDays(isoDate, dayCount) {
-  return parseIsoDate(isoDate).add(dayCount, "day").format(ISO_DATE_FORMAT);
+  return new Date(Date.parse(isoDate) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function addMonths(isoDate, monthCount) {
@@ -41,12 +43,12 @@ export function getMonthEnd(isoDate) {
 
 // 0 when the dates are equal; negative when `endDate` precedes `startDate`.
 export function countDaysBetween(startDate, endDate) {
-  return parseIsoDate(endDate).diff(parseIsoDate(startDate), "day");
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 // 0 is Sunday.
 export function getWeekday(isoDate) {
-  return convertToLocalDate(isoDate).getDay();
+  return new Date(isoDate).getUTCDay();
 }
 
 export function formatDate(isoDate) {

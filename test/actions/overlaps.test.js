@@ -79,6 +79,20 @@ describe("a timecard of 7 and 6 hours beside a log of 8 hours on the first day",
   });
 });
 
+test.each(["count your daily log", "count the timecard"])(
+  'a shift that two records put on different days counts once with "%s"',
+  async (labelText) => {
+    for (const date of ["2027-01-04", "2027-01-05", "2027-01-08"])
+      await fixture.typeFigures({ hours: "8" }, { date });
+    await fixture.importAndConfirm(
+      "timecard.csv",
+      "Date,Hours\n2027-01-04,8\n2027-01-06,8\n2027-01-08,8",
+      answerWith(labelText),
+    );
+    expect(await fixture.sumCounted("hours")).toBe(24);
+  },
+);
+
 test("records of different days both count, with no question", async () => {
   await fixture.typeFigures({ hours: "8" }, { date: "2027-01-06" });
   await fixture.importAndConfirm("timecard.csv", TIMECARD);

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { explainDifferences } from "../../core/pay/explanations/explainDifferences";
 import { formatSentence } from "../../core/pay/formatSentence";
 import { groupBy } from "../../helpers/collections";
@@ -11,7 +11,12 @@ import IconChip from "../IconChip";
 import Row from "../Row";
 
 export default function ExplanationsCard({ records }) {
-  const explanations = useMemo(() => explainDifferences(records), [records]);
+  // Explaining reruns the calculation many times, so the answer is drawn first.
+  const deferredRecords = useDeferredValue(records, null);
+  const explanations = useMemo(
+    () => (deferredRecords ? explainDifferences(deferredRecords) : []),
+    [deferredRecords],
+  );
   if (explanations.length === 0) return null;
 
   const { lines, total } = records.comparison;

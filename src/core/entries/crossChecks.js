@@ -1,59 +1,43 @@
 import { groupBy } from "../../helpers/collections";
-import { hasCommonDays } from "./entryDates";
-import { isCounted, isPaidKind } from "./entryValues";
-
-export const PAID_SCOPE = "paid";
-
-// A pay stub is kept or replaced as a whole; work is resolved for each kind.
-export function getOverlapScope(kind) {
-  return isPaidKind(kind) ? PAID_SCOPE : kind;
-}
+import { selectCoveredEntries } from "./entryDates";
+import { filterByKind, isCounted, isPaidKind } from "./entryValues";
 
 /**
  * @typedef {object} CrossCheck
- * @property {string} scope
+ * @property {string} kind
  * @property {Entry[]} excludedEntries One origin's entries that do not count.
  * @property {Entry[]} countedEntries The entries that count instead.
+ * @property {Entry[]} uncoveredEntries That origin's entries outside their dates, which still count.
  */
 
 export function listCrossChecks(entries) {
-  const allExcluded = entries.filter((entry) => entry.confirmed && entry.crossCheckOf !== null);
-  const groups = groupBy(
-    allExcluded,
-    (entry) => `${getOverlapScope(entry.kind)} ${entry.originId}`,
+  const allExcluded = entries.filter(
+    (entry) => entry.confirmed && entry.crossCheckOf !== null && !isPaidKind(entry.kind),
   );
+  const groups = groupBy(allExcluded, (entry) => `${entry.kind} ${entry.originId}`);
   return [...groups.values()].map((excludedEntries) => {
-    const scope = getOverlapScope(excludedEntries[0].kind);
-    const countedEntries = entries.filter(
-      (entry) =>
-        isCounted(entry) &&
-        getOverlapScope(entry.kind) === scope &&
-        excludedEntries.some(
-          (excluded) =>
-            excluded.crossCheckOf.includes(entry.originId) && hasCommonDays(excluded, entry),
-        ),
+    const { kind } = excludedEntries[0];
+    const kindEntries = filterByKind(entries, kind);
+    const originEntries = kindEntries.filter(
+      ({ originId }) => originId === excludedEntries[0].originId,
     );
-    return { scope, excludedEntries, countedEntries };
+    const countedOriginIds = excludedEntries.flatMap((entry) => entry.crossCheckOf);
+    const preferredEntries = kindEntries.filter(
+      (entry) => isCounted(entry) && countedOriginIds.includes(entry.originId),
+    );
+    return {
+      kind,
+      excludedEntries,
+      countedEntries: selectCoveredEntries(preferredEntries, originEntries),
+      uncoveredEntries: originEntries.filter(isCounted),
+    };
   });
 }
 
-export function listWorkCrossChecks(entries) {
-  return listCrossChecks(entries).filter(({ scope }) => scope !== PAID_SCOPE);
-}
-
-// Returns `entries` with the two sides of `crossCheck` exchanged.
-export function swapCrossCheck(entries, { scope, excludedEntries, countedEntries }) {
-  const crossCheckOf = [excludedEntries[0].originId];
-  const dependsOnCounted = (entry) =>
-    getOverlapScope(entry.kind) === scope &&
-    countedEntries.some(
-      (counted) => entry.crossCheckOf?.includes(counted.originId) && hasCommonDays(entry, counted),
-    );
-  return entries.map((entry) => {
-    if (excludedEntries.includes(entry)) return { ...entry, crossCheckOf: null };
-    if (countedEntries.includes(entry)) return { ...entry, crossCheckOf };
-    if (dependsOnCounted(entry))
-      return { ...entry, crossCheckOf: [...entry.crossCheckOf, ...crossCheckOf] };
-    return entry;
-  });
+// The entries that would count with the two sides of a cross-check exchanged.
+export function swapCrossCheck(entries, { excludedEntries, countedEntries }) {
+  return [
+    ...entries.filter((entry) => isCounted(entry) && !countedEntries.includes(entry)),
+    ...excludedEntries,
+  ];
 }

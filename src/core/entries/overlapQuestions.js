@@ -1,7 +1,7 @@
 import { ENTRY_KINDS } from "../../constants/entryKinds";
 import { groupBy, removeDuplicates } from "../../helpers/collections";
 import { capitalizeFirst } from "../../helpers/text";
-import { PAID_SCOPE } from "./crossChecks";
+import { PAID_SCOPE } from "./overlaps";
 import { describeOrigin } from "./describeEntry";
 import { formatValue, isPaidKind, sumEntryValues } from "./entryValues";
 

@@ -1,17 +1,23 @@
 // Decides which entries count when two origins describe the same work or the same check.
 import { groupBy } from "../../helpers/collections";
-import { getOverlapScope, PAID_SCOPE } from "./crossChecks";
-import { hasCommonDays } from "./entryDates";
-import { getEntryValue, isCounted } from "./entryValues";
+import { hasCommonDays, selectCoveredEntries } from "./entryDates";
+import { getEntryValue, isCounted, isPaidKind } from "./entryValues";
 
-export function isSameFigure(first, second) {
+// A pay stub is kept or replaced as a whole; work is decided for each kind.
+export const PAID_SCOPE = "paid";
+
+function hasSameKind(first, second) {
   const hasDistinctTags =
     first.commissionType && second.commissionType && first.commissionType !== second.commissionType;
-  return first.kind === second.kind && !hasDistinctTags && hasCommonDays(first, second);
+  return first.kind === second.kind && !hasDistinctTags;
+}
+
+export function isSameFigure(first, second) {
+  return hasSameKind(first, second) && hasCommonDays(first, second);
 }
 
 function isInScope(entry, scope) {
-  return entry.kind === scope || getOverlapScope(entry.kind) === scope;
+  return scope === PAID_SCOPE ? isPaidKind(entry.kind) : entry.kind === scope;
 }
 
 export function concernsEntry(decision, entry) {
@@ -22,11 +28,12 @@ function applyDecision(entries, decision) {
   const { scope, countedOriginId } = decision;
   const concerned = entries.filter((entry) => isCounted(entry) && concernsEntry(decision, entry));
   const preferred = concerned.filter((entry) => entry.originId === countedOriginId);
-  const excluded = concerned.filter(
+  const others = concerned.filter(
     (entry) =>
       entry.originId !== countedOriginId &&
-      preferred.some((other) => scope === PAID_SCOPE || isSameFigure(entry, other)),
+      preferred.some((other) => scope === PAID_SCOPE || hasSameKind(entry, other)),
   );
+  const excluded = selectCoveredEntries(others, preferred);
   return entries.map((entry) =>
     excluded.includes(entry) ? { ...entry, crossCheckOf: [countedOriginId] } : entry,
   );
@@ -72,11 +79,22 @@ export function findUndecidedOverlap(entries, decisions) {
       kindEntries.some((other) => isUndecided(entry, other)),
     );
     if (overlapping.length === 0) continue;
-    const newEntries = overlapping.filter((entry) => entry.originId === overlapping[0].originId);
-    const existingEntries = overlapping.filter((entry) =>
-      newEntries.some((other) => isUndecided(entry, other)),
+
+    const [newestEntry] = overlapping;
+    const comparableEntries = kindEntries.filter((entry) => hasSameKind(entry, newestEntry));
+    const newEntries = comparableEntries.filter(
+      ({ originId }) => originId === newestEntry.originId,
     );
-    return { newEntries, existingEntries };
+    const existingOriginIds = comparableEntries
+      .filter((entry) => newEntries.some((other) => isUndecided(entry, other)))
+      .map(({ originId }) => originId);
+    const existingEntries = comparableEntries.filter(({ originId }) =>
+      existingOriginIds.includes(originId),
+    );
+    return {
+      newEntries: selectCoveredEntries(newEntries, existingEntries),
+      existingEntries: selectCoveredEntries(existingEntries, newEntries),
+    };
   }
   return null;
 }

@@ -5,7 +5,7 @@ import { formatShortDate } from "../../helpers/dates";
 import { formatCents } from "../../helpers/money";
 import { capitalizeFirst, formatList } from "../../helpers/text";
 import { listPayrollTipKinds } from "../agreement/terms";
-import { listWorkCrossChecks, swapCrossCheck } from "../entries/crossChecks";
+import { listCrossChecks, swapCrossCheck } from "../entries/crossChecks";
 import { describeOrigin } from "../entries/describeEntry";
 import {
   getAllowedRange,
@@ -17,7 +17,6 @@ import {
   filterByKind,
   formatValue,
   getEntryValue,
-  isCounted,
   sumEntryValues,
   sumKind,
 } from "../entries/entryValues";
@@ -121,7 +120,7 @@ function checkNewerAgreement({ agreement, period }, { agreements }) {
 function describePayImpact(context, expectedPay, swappedEntries) {
   const swappedPay = calculateExpectedPay({
     ...context,
-    entries: swappedEntries.filter(isCounted),
+    entries: swappedEntries,
   });
   const listComputableIds = ({ lines }) =>
     lines
@@ -136,8 +135,8 @@ function describePayImpact(context, expectedPay, swappedEntries) {
 }
 
 function checkCrossChecks(context, { allEntries, sources, expectedPay }) {
-  return listWorkCrossChecks(allEntries).flatMap((crossCheck) => {
-    const { scope: kind, excludedEntries, countedEntries } = crossCheck;
+  return listCrossChecks(allEntries).flatMap((crossCheck) => {
+    const { kind, excludedEntries, countedEntries, uncoveredEntries } = crossCheck;
     if (
       countedEntries.length === 0 ||
       sumEntryValues(excludedEntries) === sumEntryValues(countedEntries)
@@ -146,10 +145,14 @@ function checkCrossChecks(context, { allEntries, sources, expectedPay }) {
 
     const describeSide = (sideEntries) =>
       `${describeOrigin(sideEntries[0], sources)} has ${formatValue(kind, sumEntryValues(sideEntries))}`;
+    const remainder =
+      uncoveredEntries.length > 0
+        ? ` Its ${formatValue(kind, sumEntryValues(uncoveredEntries))} on other days counts either way.`
+        : "";
     const impact = describePayImpact(context, expectedPay, swapCrossCheck(allEntries, crossCheck));
     return {
       id: `crossCheck:${kind}:${excludedEntries[0].originId}`,
-      message: `${ENTRY_KINDS[kind].label}: ${describeSide(countedEntries)}, which is counted. ${capitalizeFirst(describeSide(excludedEntries))}.${impact}`,
+      message: `${ENTRY_KINDS[kind].label}: ${describeSide(countedEntries)}, which is counted. ${capitalizeFirst(describeSide(excludedEntries))}.${impact}${remainder}`,
       fix: {
         type: "countCrossCheck",
         label: `Count ${describeOrigin(excludedEntries[0], sources)} instead`,

@@ -7,7 +7,12 @@ import { getEntryLabel } from "../entries/describeEntry";
 import { formatEntryDates } from "../entries/entryDates";
 import { formatValue, sumEntryValues } from "../entries/entryValues";
 import { resolveInquiry } from "./generateInquiry";
-import { formatMaskedArithmetic, formatMaskedFigures, formatMaskedSentence } from "./masking";
+import {
+  createMask,
+  formatMaskedArithmetic,
+  formatMaskedFigures,
+  formatMaskedSentence,
+} from "./masking";
 import { isOnPage } from "./redactions";
 import { getPageKey, selectReportLines } from "./reportChoices";
 
@@ -29,16 +34,15 @@ import { getPageKey, selectReportLines } from "./reportChoices";
  * @property {boolean} isPart
  */
 
-function buildRows(lines, comparison, maskedFields) {
+function buildRows(lines, comparison, mask) {
   // The total's arithmetic names every line, including any that she left out.
   const includesEveryLine = comparison.lines.every((line) => lines.includes(line));
   function toRow(line, isPart) {
     const isTotal = line === comparison.total;
-    const arithmetic =
-      isTotal && !includesEveryLine ? [] : formatMaskedArithmetic(line, maskedFields);
+    const arithmetic = isTotal && !includesEveryLine ? [] : formatMaskedArithmetic(line, mask);
     return {
       label: isTotal && comparison.isPartial ? `${line.label} (partial)` : line.label,
-      figures: formatMaskedFigures(line, maskedFields),
+      figures: formatMaskedFigures(line, mask),
       notes: [line.remark?.replace("your", "my"), ...arithmetic].filter(Boolean),
       isPart,
     };
@@ -126,12 +130,13 @@ function buildEvidence(records, report) {
 export function buildReportDocument(records, report) {
   const { agreement, period, comparison } = records;
   const lines = selectReportLines(comparison, report);
+  const mask = createMask(records, report.maskedFields);
   return {
     subtitle: `Pay period ${formatDateRange(period.startDate, period.endDate)} · Pay date ${formatDate(period.payDate)}`,
     inquiryText: resolveInquiry(records, report).text,
-    rows: buildRows(lines, comparison, report.maskedFields),
+    rows: buildRows(lines, comparison, mask),
     terms: describeUsedTerms(agreement, lines).map((sentence) =>
-      formatMaskedSentence(sentence, report.maskedFields),
+      formatMaskedSentence(sentence, mask),
     ),
     evidence: buildEvidence(records, report),
   };

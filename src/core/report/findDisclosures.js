@@ -2,12 +2,8 @@ import { DOCUMENT_TYPES } from "../../constants/documentTypes";
 import { removeDuplicates } from "../../helpers/collections";
 import { formatList } from "../../helpers/text";
 import { listEvidencePages } from "./buildReportDocument";
-import {
-  collectMaskedValues,
-  findMaskedTokens,
-  findUncoveredBoxes,
-  hideMaskedTokens,
-} from "./maskedValues";
+import { findMaskedTokens, findUncoveredBoxes, hideMaskedTokens } from "./maskedValues";
+import { createMask } from "./masking";
 import { createTextRedaction } from "./redactions";
 
 const MAX_LISTED_ITEMS = 3;
@@ -25,20 +21,20 @@ function formatShortList(texts) {
 // Returns null when none does.
 export function findDisclosures(records, report) {
   if (report.maskedFields.length === 0) return null;
-  const maskedValues = collectMaskedValues(records, report.maskedFields);
+  const mask = createMask(records, report.maskedFields);
   const locations = [];
   const redactions = [];
 
   const inquiryTokens =
-    report.details.inquiryBasis === null ? [] : findMaskedTokens(report.inquiryText, maskedValues);
+    report.details.inquiryBasis === null ? [] : findMaskedTokens(report.inquiryText, mask);
   if (inquiryTokens.length > 0)
     locations.push(`in your message (${formatShortList(inquiryTokens)})`);
 
   for (const page of listEvidencePages(records, report)) {
-    const boxes = findUncoveredBoxes(page, maskedValues);
+    const boxes = findUncoveredBoxes(page, mask);
     if (boxes.length === 0) continue;
     const { docType } = records.sources.find(({ id }) => id === page.sourceId);
-    const tokens = boxes.flatMap(({ text }) => findMaskedTokens(text, maskedValues));
+    const tokens = boxes.flatMap(({ text }) => findMaskedTokens(text, mask));
     locations.push(
       `on page ${page.pageNumber} of the ${DOCUMENT_TYPES[docType].label.toLowerCase()} (${formatShortList(tokens)})`,
     );
@@ -48,7 +44,7 @@ export function findDisclosures(records, report) {
   if (locations.length === 0) return null;
   return {
     message: `A hidden figure still shows ${formatShortList(locations)}.`,
-    inquiryText: hideMaskedTokens(report.inquiryText, maskedValues),
+    inquiryText: hideMaskedTokens(report.inquiryText, mask),
     redactions,
   };
 }

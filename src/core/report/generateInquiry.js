@@ -3,6 +3,7 @@ import { formatDateRange } from "../../helpers/dates";
 import { formatCents } from "../../helpers/money";
 import { formatList } from "../../helpers/text";
 import { formatSentence } from "../pay/formatSentence";
+import { createMask, isLineMasked } from "./masking";
 import { listAvailableExplanations, selectReportLines } from "./reportChoices";
 
 const REQUEST_PHRASES = {
@@ -21,9 +22,9 @@ const REQUEST_PHRASES = {
   paidGross: "a copy of my pay stub",
 };
 
-function describeDifference({ label, field, expected, recorded, difference }, maskedFields) {
-  if (maskedFields.includes(field))
-    return `${label}: my figure differs from the one on the pay stub.`;
+function describeDifference(line, mask) {
+  const { label, expected, recorded, difference } = line;
+  if (isLineMasked(line, mask)) return `${label}: my figure differs from the one on the pay stub.`;
   const differenceText = `${formatCents(Math.abs(difference))} ${difference < 0 ? "less" : "more"}`;
   return `${label}: I expected ${formatCents(expected)}, and the pay stub shows ${formatCents(recorded)}, which is ${differenceText}.`;
 }
@@ -35,11 +36,12 @@ function writeDifferenceParagraphs(records, report, lines) {
   const explanations = listAvailableExplanations(records, report).filter(({ id }) =>
     report.details.includedExplanationIds.includes(id),
   );
+  const mask = createMask(records, report.maskedFields);
   const bullets = differingLines.map((line) => {
     const remarks = explanations
       .filter(({ lineId }) => lineId === line.id)
       .map(({ sentence }) => formatSentence(sentence));
-    return ["•", describeDifference(line, report.maskedFields), ...remarks].join(" ");
+    return ["•", describeDifference(line, mask), ...remarks].join(" ");
   });
   return [
     bullets.join("\n"),

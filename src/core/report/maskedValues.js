@@ -1,10 +1,7 @@
 // Finds the values of masked fields in her own wording and on document pages.
 import { parseHours } from "../../helpers/hours";
 import { containsPoint, listCorners, padBox } from "../documents/boundingBoxes";
-import { getEntryValue } from "../entries/entryValues";
-import { describeTerms } from "../agreement/describeTerms";
-import { toEntryFigure, toHoursFigure, toMoneyFigure } from "../pay/figures";
-import { HIDDEN_TEXT, listLineSteps } from "./masking";
+import { HIDDEN_TEXT } from "./masking";
 
 const MONTH_PATTERN = "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
 const DATE_PATTERN = `\\b${MONTH_PATTERN}\\.? \\d{1,2}(?![\\d%]|\\.\\d)|\\d{1,4}[/-]\\d{1,2}[/-]\\d{1,4}`;
@@ -17,46 +14,23 @@ const COVER_TOLERANCE = 0.003;
 // Values are compared in hundredths, since documents print 7:20 as 7.33.
 const toHundredths = (number) => Math.round(Math.abs(number) * 100);
 
-function listLineFigures(line) {
-  const amounts = [line.expected, line.recorded].filter((cents) => cents !== null);
-  return [
-    ...amounts.map((cents) => toMoneyFigure(cents, line.field)),
-    ...listLineSteps(line).flat(),
-    ...line.parts.flatMap(listLineFigures),
-  ];
-}
-
-// Returns a Map from a value in hundredths to the masked field that it discloses.
-export function collectMaskedValues({ agreement, entries, comparison }, maskedFields) {
-  const figures = [
-    ...[...comparison.lines, comparison.total].flatMap(listLineFigures),
-    ...describeTerms(agreement).flat(),
-    ...entries.map((entry) => toEntryFigure(entry.kind, getEntryValue(entry))),
-    toHoursFigure(comparison.hours),
-  ];
-  return new Map(
-    figures
-      .filter(({ field, value }) => maskedFields.includes(field) && value !== 0)
-      .map(({ unit, value, field }) => [
-        toHundredths(unit === "money" ? value / 100 : value),
-        field,
-      ]),
+function isMaskedNumber(numberText, mask) {
+  if (numberText === undefined) return false;
+  const hundredths = toHundredths(parseHours(numberText.replaceAll(",", "")));
+  return mask.figures.some(
+    ({ unit, value }) => toHundredths(unit === "money" ? value / 100 : value) === hundredths,
   );
 }
 
-function getDisclosedField(numberText, maskedValues) {
-  return numberText && maskedValues.get(toHundredths(parseHours(numberText.replaceAll(",", ""))));
-}
-
-export function findMaskedTokens(text, maskedValues) {
+export function findMaskedTokens(text, mask) {
   return [...text.matchAll(TOKEN_PATTERN)]
-    .filter(([, numberText]) => getDisclosedField(numberText, maskedValues))
+    .filter(([, numberText]) => isMaskedNumber(numberText, mask))
     .map(([token]) => token);
 }
 
-export function hideMaskedTokens(text, maskedValues) {
+export function hideMaskedTokens(text, mask) {
   return text.replace(TOKEN_PATTERN, (token, numberText) =>
-    getDisclosedField(numberText, maskedValues) ? HIDDEN_TEXT : token,
+    isMaskedNumber(numberText, mask) ? HIDDEN_TEXT : token,
   );
 }
 
@@ -68,9 +42,8 @@ function isCovered(bbox, redactionBoxes) {
   );
 }
 
-export function findUncoveredBoxes({ textBoxes, redactionBoxes }, maskedValues) {
+export function findUncoveredBoxes({ textBoxes, redactionBoxes }, mask) {
   return textBoxes.filter(
-    ({ text, bbox }) =>
-      findMaskedTokens(text, maskedValues).length > 0 && !isCovered(bbox, redactionBoxes),
+    ({ text, bbox }) => findMaskedTokens(text, mask).length > 0 && !isCovered(bbox, redactionBoxes),
   );
 }

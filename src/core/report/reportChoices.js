@@ -1,4 +1,4 @@
-import { usesMaskedField } from "./masking";
+import { createMask, hasMaskedFigure } from "./masking";
 
 export function createReport(id, periodId) {
   return {
@@ -36,10 +36,10 @@ export function selectReportLines({ lines, total }, report) {
   return linesInQuestion.length > 0 ? [...linesInQuestion, total] : allLines;
 }
 
-export function listAvailableExplanations({ comparison, explanations }, report) {
-  const lineIds = selectReportLines(comparison, report).map(({ id }) => id);
-  return explanations.filter(
-    ({ lineId, sentence }) =>
-      lineIds.includes(lineId) && !usesMaskedField(sentence, report.maskedFields),
+export function listAvailableExplanations(records, report) {
+  const mask = createMask(records, report.maskedFields);
+  const lineIds = selectReportLines(records.comparison, report).map(({ id }) => id);
+  return records.explanations.filter(
+    ({ lineId, sentence }) => lineIds.includes(lineId) && !hasMaskedFigure(sentence, mask),
   );
 }

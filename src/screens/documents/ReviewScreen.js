@@ -16,6 +16,7 @@ import RetailChoicesBottomSheet from "../../components/documents/RetailChoicesBo
 import ReviewPageCard from "../../components/documents/ReviewPageCard";
 import SourceSettingsCard from "../../components/documents/SourceSettingsCard";
 import PendingScreen from "../../components/PendingScreen";
+import ProgressCard from "../../components/ProgressCard";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import SubmitButton from "../../components/SubmitButton";
@@ -100,6 +101,7 @@ export default function ReviewScreen({ navigation, route }) {
         onReread={rereadWith}
         onEditColumns={() => setSheet({ type: "columns" })}
       />
+      {rereading.isPending && <ProgressCard label="Reading it again…" />}
       <ActionError action={rereading} />
       {question ? (
         <Card title={question.message}>

@@ -76,6 +76,16 @@ describe.each([
   });
 });
 
+test("a masked draw is also hidden where gross pay equals it", () => {
+  const terms = { tiers: createTiers({ 0: 40 }), drawMode: "againstCommission" };
+  const records = createReportRecords(
+    { serviceSales: 100_000, draw: 81_100, paidGross: 40_000 },
+    terms,
+  );
+  const reportDocument = buildReportDocument(records, createDraft({ maskedFields: ["draw"] }));
+  expect(JSON.stringify(reportDocument)).not.toContain("811");
+});
+
 test("lines that she left out leave no figure or term behind", () => {
   expect(renderEverything({ includedItems: ["hourly", "gross"] })).not.toMatch(
     /41\.5|2,876|1,148|358\.19|76\.54|commission|tips|draw/i,

@@ -2,12 +2,11 @@ import { ENTRY_KINDS } from "../../../constants/entryKinds";
 import { ENTRY_DEFAULTS } from "../../../constants/recordDefaults";
 import { groupBy, removeDuplicates } from "../../../helpers/collections";
 import { convertHoursToFraction } from "../../../helpers/hours";
-import { listWorkCrossChecks, swapCrossCheck } from "../../entries/crossChecks";
+import { listCrossChecks, swapCrossCheck } from "../../entries/crossChecks";
 import { isDailyEntry } from "../../entries/entryDates";
 import {
   filterByKind,
   getEntryValue,
-  isCounted,
   sumEntryValues,
   sumKind,
   toValueFields,
@@ -153,13 +152,13 @@ function listHoursVariants({ entries }) {
 }
 
 function listCrossCheckVariants(allEntries) {
-  return listWorkCrossChecks(allEntries).map((crossCheck) => ({
-    id: `otherRecord:${crossCheck.scope}:${crossCheck.excludedEntries[0].originId}`,
+  return listCrossChecks(allEntries).map((crossCheck) => ({
+    id: `otherRecord:${crossCheck.kind}:${crossCheck.excludedEntries[0].originId}`,
     phrase: [
       "the calculation with the other record's ",
-      ...describeValue(crossCheck.scope, sumEntryValues(crossCheck.excludedEntries)),
+      ...describeValue(crossCheck.kind, sumEntryValues(crossCheck.excludedEntries)),
     ],
-    changes: { entries: swapCrossCheck(allEntries, crossCheck).filter(isCounted) },
+    changes: { entries: swapCrossCheck(allEntries, crossCheck) },
   }));
 }
 
