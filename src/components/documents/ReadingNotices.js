@@ -21,10 +21,11 @@ function describeUnreadableCells(cells) {
 
 export default function ReadingNotices({ review: { period, source, candidates }, onReread }) {
   const { checks = [], excludedRows = [], unreadableCells = [] } = source.details;
-  // A candidate's own check is shown on its card.
-  const documentChecks = checks.filter(
-    ({ message, candidateIndex }) => candidates[candidateIndex]?.details.check?.message !== message,
-  );
+  // A row's own check is shown on its card. The check of gross pay concerns every row.
+  const rowMessages = candidates
+    .filter(({ proposedKind }) => proposedKind !== "paidGross")
+    .map(({ details }) => details.check?.message);
+  const documentChecks = checks.filter(({ message }) => !rowMessages.includes(message));
   return (
     <>
       {isFromAnotherPeriod(source, period) && (

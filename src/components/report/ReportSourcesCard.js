@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { DOCUMENT_TYPES } from "../../constants/documentTypes";
+import { buildFigureTable } from "../../core/report/evidence";
 import { getPageKey } from "../../core/report/reportChoices";
 import { toggleValue } from "../../helpers/collections";
 import { formatCount } from "../../helpers/numbers";
@@ -37,12 +38,8 @@ function SourcePages({ source, pages, report, onChange, onRedact }) {
   );
 }
 
-export default function ReportSourcesCard({
-  records: { sources, pages },
-  report,
-  onChange,
-  onRedact,
-}) {
+export default function ReportSourcesCard({ records, report, onChange, onRedact }) {
+  const { sources, pages } = records;
   return (
     <Card title="Documents to attach" gap={4}>
       {sources.length === 0 && (
@@ -65,6 +62,12 @@ export default function ReportSourcesCard({
                 onChange({ includedSourceIds: toggleValue(report.includedSourceIds, source.id) })
               }
             />
+            {isIncluded && !hasPages && buildFigureTable(source, records, report) === null && (
+              <Caption style={styles.pages}>
+                None of its confirmed figures is used by the lines you included, or they are hidden,
+                so it adds no page.
+              </Caption>
+            )}
             {isIncluded && hasPages && (
               <SourcePages
                 source={source}

@@ -1,11 +1,6 @@
-import { DOCUMENT_TYPES } from "../../constants/documentTypes";
-import { ENTRY_KINDS } from "../../constants/entryKinds";
-import { groupBy } from "../../helpers/collections";
 import { formatDate, formatDateRange } from "../../helpers/dates";
 import { describeTerms } from "../agreement/describeTerms";
-import { getEntryLabel } from "../entries/describeEntry";
-import { formatEntryDates } from "../entries/entryDates";
-import { formatValue, sumEntryValues } from "../entries/entryValues";
+import { buildEvidence } from "./evidence";
 import { resolveInquiry } from "./generateInquiry";
 import {
   createMask,
@@ -13,8 +8,7 @@ import {
   formatMaskedFigures,
   formatMaskedSentence,
 } from "./masking";
-import { isOnPage } from "./redactions";
-import { getPageKey, selectReportLines } from "./reportChoices";
+import { selectReportLines } from "./reportChoices";
 
 /**
  * @typedef {object} ReportDocument All that the preview and the PDF show, already masked.
@@ -67,64 +61,6 @@ function describeUsedTerms(agreement, lines) {
     ...(omits("drawShortfall") && { drawMode: "none" }),
   };
   return describeTerms(usedTerms, { includesTips: !omits("tips") || !omits("cashTips") });
-}
-
-// A spreadsheet holds clients' and colleagues' data, so only her confirmed figures are shown.
-function buildFigureTable(source, entries, maskedFields) {
-  const sourceEntries = entries.filter(
-    (entry) =>
-      entry.sourceId === source.id &&
-      entry.confirmed &&
-      !maskedFields.includes(ENTRY_KINDS[entry.kind].field),
-  );
-  const entriesByLabel = groupBy(sourceEntries, getEntryLabel);
-  const formatSum = (cellEntries) =>
-    cellEntries.length > 0 ? formatValue(cellEntries[0].kind, sumEntryValues(cellEntries)) : "";
-  const buildRow = (heading, rowEntries) => [
-    heading,
-    ...[...entriesByLabel.values()].map((columnEntries) =>
-      formatSum(columnEntries.filter((entry) => rowEntries.includes(entry))),
-    ),
-  ];
-  const dateRows = [...groupBy(sourceEntries, formatEntryDates)].map(([dates, rowEntries]) =>
-    buildRow(dates, rowEntries),
-  );
-  return dateRows.length > 0
-    ? [["Date", ...entriesByLabel.keys()], ...dateRows, buildRow("Total", sourceEntries)]
-    : null;
-}
-
-// The included pages, each with its `redactionBoxes`.
-export function listEvidencePages({ pages }, report) {
-  return pages
-    .filter(
-      (page) =>
-        report.includedSourceIds.includes(page.sourceId) &&
-        !report.details.excludedPageKeys.includes(getPageKey(page)),
-    )
-    .map((page) => ({
-      ...page,
-      redactionBoxes: report.redactions
-        .filter((redaction) => isOnPage(redaction, page))
-        .map(({ bbox }) => bbox),
-    }));
-}
-
-function buildEvidence(records, report) {
-  const evidencePages = listEvidencePages(records, report);
-  return records.sources
-    .filter(({ id }) => report.includedSourceIds.includes(id))
-    .flatMap((source) => {
-      const { label } = DOCUMENT_TYPES[source.docType];
-      if (source.format === "spreadsheet") {
-        const table = buildFigureTable(source, records.entries, report.maskedFields);
-        return table ? [{ title: `${label}, my figures`, table }] : [];
-      }
-      return evidencePages
-        .filter((page) => page.sourceId === source.id)
-        .map((page) => ({ title: `${label}, page ${page.pageNumber}`, pageId: page.id }));
-    })
-    .map((item, index) => ({ ...item, title: `Evidence ${index + 1}: ${item.title}` }));
 }
 
 export function buildReportDocument(records, report) {

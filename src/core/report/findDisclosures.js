@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPES } from "../../constants/documentTypes";
 import { removeDuplicates } from "../../helpers/collections";
 import { formatList } from "../../helpers/text";
-import { listEvidencePages } from "./buildReportDocument";
+import { listEvidencePages } from "./evidence";
 import { findMaskedTokens, findUncoveredBoxes, hideMaskedTokens } from "./maskedValues";
 import { createMask } from "./masking";
 import { createTextRedaction } from "./redactions";

@@ -92,6 +92,28 @@ test("lines that she left out leave no figure or term behind", () => {
   );
 });
 
+test("a spreadsheet's table omits the figures of lines that she left out", () => {
+  const sources = [{ id: "export", format: "spreadsheet", docType: "salesReport" }];
+  const entries = createEntries({ serviceSales: 287_600, tipsCard: 35_819 }).map((entry) => ({
+    ...entry,
+    sourceId: "export",
+  }));
+  const records = {
+    ...createRecords({ terms: TERMS, entries, sources }),
+    pages: [],
+    explanations: [],
+  };
+  const report = createDraft({
+    includedItems: ["serviceCommission"],
+    includedSourceIds: ["export"],
+    details: { hasChosenItems: true },
+  });
+  expect(buildReportDocument(records, report).evidence[0].table[0]).toEqual([
+    "Date",
+    "Service sales",
+  ]);
+});
+
 test("a page without a capture is never printed", () => {
   const reportDocument = {
     ...buildReportDocument(createReportRecords(), createDraft()),

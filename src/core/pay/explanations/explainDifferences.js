@@ -42,11 +42,14 @@ function findMatches(line, lineIds, variants) {
     ...matchingVariants.filter((variant) => variant.phrase),
     ...describeOmissions(matchingVariants, formatAlternativeDates),
   ];
-  return descriptions.map(({ id, phrase }) => ({
-    id,
-    type: "match",
-    sentence: ["The recorded figure equals ", ...phrase, "."],
-  }));
+  const preferredDescriptions = descriptions.filter(({ isFallback }) => !isFallback);
+  return (preferredDescriptions.length > 0 ? preferredDescriptions : descriptions).map(
+    ({ id, phrase }) => ({
+      id,
+      type: "match",
+      sentence: ["The recorded figure equals ", ...phrase, "."],
+    }),
+  );
 }
 
 // A figure that covers several addends has no rate of its own, so its parts' figures are used.

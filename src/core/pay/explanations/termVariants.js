@@ -10,6 +10,7 @@ import { COMMISSION_LINE_IDS } from "../lines/rules";
  * @property {string} id
  * @property {Sentence} phrase Completes "The recorded figure equals …".
  * @property {Partial<PayContext>} changes
+ * @property {boolean} [isFallback] Offered only when no simpler variant matches.
  * @property {string[]} [requiredLineIds] Offered only for a figure that includes these lines.
  */
 
@@ -95,6 +96,7 @@ function listTermChanges(agreement) {
         id: `window:${unit}`,
         phrase: [`pay settled ${phrase}`],
         terms: { window: unit },
+        isFallback: true,
       })),
   ];
   if (getActiveFeeType(agreement) === "none") return termChanges;
@@ -140,8 +142,8 @@ export function listTermVariants(context, { agreements, lineIds }) {
       phrase: ["the calculation with each entry rounded to the cent"],
       changes: { roundsEachEntry: true },
     },
-    ...listTermChanges(context.agreement).map(({ id, phrase, terms }) => ({
-      id,
+    ...listTermChanges(context.agreement).map(({ phrase, terms, ...variant }) => ({
+      ...variant,
       phrase: ["the calculation with ", ...phrase],
       changes: { agreement: { ...context.agreement, ...terms } },
     })),
