@@ -106,6 +106,7 @@ test.each([
     ["serviceSales 9500"],
   ],
   ["an unmarked last total", "Date,Hours\n1/13/27,8\n1/14/27,6\n,14", ["hours 14"]],
+  ["a rounded unmarked total", "Date,Hours\n1/13/27,7.33\n1/14/27,7.33\n,14.67", ["hours 14.66"]],
   [
     "a product named Total",
     "Item,Net Sales\nCut,60\nTotal Results Shampoo,20",
@@ -216,6 +217,16 @@ describe("ambiguity", () => {
     expect(readCsv(DAY_FIRST, { period }).questions).toMatchObject([
       { option: "dateOrder", choices: [{ label: "Apr 1, 2027" }, { label: "Jan 4, 2027" }] },
     ]);
+  });
+
+  test("does not ask when month-first dates fit the period better", () => {
+    const march = { startDate: "2027-03-01", endDate: "2027-03-07" };
+    expect(readCsv("Date,Hours\n3/3/27,8\n3/4/27,6", { period: march }).questions).toEqual([]);
+  });
+
+  test("does not credit a summary's unnamed row to the person above it", () => {
+    const text = "Staff,Service Sales\nDana,100\n,30\nLuz,90";
+    expect(suggest(text, { options: { staffName: "Dana" } })).toEqual(["serviceSales 10000"]);
   });
 
   test("applies the answered date order", () => {

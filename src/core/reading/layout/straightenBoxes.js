@@ -16,6 +16,7 @@ const COLUMN_SEARCHES = {
 const ALIGNMENT_TOLERANCE = 0.35;
 // A correction at the search limit must beat no correction by this share of the score.
 const CORRECTION_PENALTY = 0.1;
+const MAX_SAMPLED_BOXES = 400;
 
 // Counts the pairs of nearly equal `coordinates`, weighted by their closeness.
 function scoreAlignment(coordinates, tolerance) {
@@ -59,6 +60,11 @@ function centerBoxes(bboxes) {
   return bboxes.map(({ x, y, w, h }) => ({ x: x + w / 2 - meanX, y: y + h / 2 - meanY, w, h }));
 }
 
+// Bounds the cost of the searches on a dense page.
+function sampleBoxes(boxes) {
+  return [...boxes].sort((first, second) => second.w - first.w).slice(0, MAX_SAMPLED_BOXES);
+}
+
 function scoreColumns(boxes, getX, tolerance) {
   const leftEdges = boxes.map((box) => getX(box) - box.w / 2);
   const rightEdges = boxes.map((box) => getX(box) + box.w / 2);
@@ -68,7 +74,7 @@ function scoreColumns(boxes, getX, tolerance) {
 // Returns the clockwise tilt of the text in radians. `bboxes` are axis-aligned, in pixels.
 export function estimateTilt(bboxes) {
   if (bboxes.length < 4) return 0;
-  const boxes = centerBoxes(bboxes);
+  const boxes = sampleBoxes(centerBoxes(bboxes));
   const tolerance = getTolerance(boxes);
   return findBestParameter(TILT_SEARCH, (tilt) => {
     const [cosine, sine] = [Math.cos(tilt), Math.sin(tilt)];
@@ -89,16 +95,17 @@ function removeTilt(box, tilt) {
 
 function removePerspective(boxes) {
   const tolerance = getTolerance(boxes);
+  const sample = sampleBoxes(boxes);
   const extent = 2 * Math.max(1, ...boxes.map(({ x, y }) => Math.hypot(x, y)));
   const getY = ({ x, y }, slope, keystone) => y - x * (slope + (keystone * y) / extent);
   const getX = ({ x, y }, shear, keystone) => x - y * (shear + (keystone * x) / extent);
 
   const rowParameters = fitParameters(ROW_SEARCHES, (slope, keystone) => {
-    const rowCoordinates = boxes.map((box) => getY(box, slope, keystone));
+    const rowCoordinates = sample.map((box) => getY(box, slope, keystone));
     return scoreAlignment(rowCoordinates, tolerance);
   });
   const columnParameters = fitParameters(COLUMN_SEARCHES, (shear, keystone) =>
-    scoreColumns(boxes, (box) => getX(box, shear, keystone), tolerance * 2),
+    scoreColumns(sample, (box) => getX(box, shear, keystone), tolerance * 2),
   );
   return boxes.map((box) => ({
     ...box,

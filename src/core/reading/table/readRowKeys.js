@@ -31,17 +31,25 @@ function createOrderQuestion(text, readings) {
   };
 }
 
-// Prefers the order that parses more dates, then the only one that puts dates in the period.
+// Takes the order that parses more dates. Otherwise it asks, unless the US order puts more dates in
+// the period or spreads them over fewer months.
 function chooseDateOrder(texts, { period, options, referenceDate }) {
   const readings = (options.dateOrder ? [options.dateOrder] : DATE_ORDERS).map((dateOrder) => {
     const dates = new Map(
       texts.map((text) => [text, parseDateCell(text.trim(), { dateOrder, referenceDate })]),
     );
     const validDates = [...dates.values()].filter(Boolean);
-    const isInPeriod = validDates.some(
-      (date) => date >= period?.startDate && date <= period?.endDate,
-    );
-    return { dateOrder, dates, validCount: validDates.length, isInPeriod, questions: [] };
+    const isInPeriod = (date) => period && date >= period.startDate && date <= period.endDate;
+    const periodCount = validDates.filter(isInPeriod).length;
+    const monthCount = new Set(validDates.map((date) => date.slice(0, 7))).size;
+    return {
+      dateOrder,
+      dates,
+      validCount: validDates.length,
+      periodCount,
+      monthCount,
+      questions: [],
+    };
   });
   const [monthFirst, dayFirst] = readings;
   if (!dayFirst || monthFirst.validCount > dayFirst.validCount) return monthFirst;
@@ -51,7 +59,9 @@ function chooseDateOrder(texts, { period, options, referenceDate }) {
     const [first, second] = readings.map(({ dates }) => dates.get(text));
     return first && second && first !== second;
   });
-  if (!ambiguousText || (monthFirst.isInPeriod && !dayFirst.isInPeriod)) return monthFirst;
+  const monthFirstLead =
+    monthFirst.periodCount - dayFirst.periodCount || dayFirst.monthCount - monthFirst.monthCount;
+  if (!ambiguousText || monthFirstLead > 0) return monthFirst;
   return { ...monthFirst, questions: [createOrderQuestion(ambiguousText, readings)] };
 }
 
@@ -94,12 +104,13 @@ export function readRowStaff(rows, columns) {
       getFirstSpelling(heading.staffName ?? ((hasPersonGroups && heading.personName) || "")),
     );
   }
+  const hasRowsPerPerson = ["date", "item", "category"].some((role) => findColumn(columns, role));
   const readName =
     staffColumns.length === 1
       ? (row) => getCellText(row, staffColumns[0])
       : (row) => staffColumns.map((column) => getCellText(row, column)).join(" ");
   return fillGroups(
     rows.map((row) => getFirstSpelling(readName(row))),
-    (names) => removeDuplicates(names).length === names.length,
+    (names) => hasRowsPerPerson && removeDuplicates(names).length === names.length,
   );
 }

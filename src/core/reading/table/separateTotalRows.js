@@ -1,3 +1,4 @@
+import { sumBy } from "../../../helpers/collections";
 import { getRoleUnit } from "../columnRoles";
 import { memoize } from "../values/memoize";
 import { startsWithDate } from "../values/parseDates";
@@ -7,6 +8,7 @@ import { findColumn, getCellText } from "./assignColumnRoles";
 
 // From the finest to the coarsest. A detail row fills the finest level that its table has.
 const KEY_ROLE_LEVELS = [["item", "receipt"], ["date"], ["staff", "category"]];
+const GRAND_TOTAL_TOLERANCE = 0.3;
 const TIME_OF_DAY_PATTERN = /\d:\d\d/;
 
 // A summary line under the table, such as "Service sales, 140".
@@ -49,6 +51,14 @@ function createMarkerTest(columns) {
   };
 }
 
+// Rounding, voids or a misread row can keep a grand total from matching exactly.
+function endsWithTotal(amounts) {
+  const [lastAmount, ...otherAmounts] = amounts.toReversed();
+  const sum = sumBy(otherAmounts, Number);
+  const isLargest = otherAmounts.every((amount) => amount < lastAmount);
+  return isLargest && Math.abs(lastAmount - sum) <= sum * GRAND_TOTAL_TOLERANCE;
+}
+
 // A row without a key is a total when it equals the sum of a block of rows that it adjoins.
 function findUnmarkedTotals(rows, markedRows, hasKey, readAmount) {
   const blockEdges = new Set([0]);
@@ -73,11 +83,9 @@ function findUnmarkedTotals(rows, markedRows, hasKey, readAmount) {
   // Where most keyless rows are not sums, they are detail rows and a match is a coincidence.
   if (nonzeroTotals.length > nonzeroCount / 2) return totals;
 
-  const detailRows = rows.filter((row) => !markedRows.has(row));
-  const sum = detailRows.reduce((total, row) => total + readAmount(row), 0);
-  const lastRow = detailRows.at(-1);
-  const isGrandTotal = sum !== 0 && Math.round(sum - 2 * readAmount(lastRow)) === 0;
-  return !hasKey(lastRow) && isGrandTotal ? [lastRow] : [];
+  const unmarkedRows = rows.filter((row) => !markedRows.has(row));
+  const lastRow = unmarkedRows.at(-1);
+  return !hasKey(lastRow) && endsWithTotal(unmarkedRows.map(readAmount)) ? [lastRow] : [];
 }
 
 export function separateTotalRows(rows, { columns, figureColumns, readValue }) {

@@ -49,6 +49,7 @@ export function parseCellValue(text, unit, decimalSeparator = ".") {
   if (unit === "money" && decimalSeparator === "." && PLAIN_MONEY_PATTERN.test(text))
     return parseCents(text);
   const ungroupedText = text
+    .normalize("NFKC")
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, "")
     .replace(EXPONENT_PATTERN, (number) => Number(number).toFixed(6));
   const swapSeparator = (separator) => (separator === "," ? "." : ",");
