@@ -113,6 +113,11 @@ test.each([
     ["serviceSales 8000"],
   ],
   [
+    "a product named Total on a serial date",
+    "Date,Item,Net Sales\n46400,Cut,60\n46400,Total Repair,20",
+    ["serviceSales 8000"],
+  ],
+  [
     "section headings",
     "Item,Net Sales\nServices\nCut,60\nProducts\nSerum,20",
     ["serviceSales 6000", "retailSales 2000"],

@@ -1,7 +1,6 @@
 import { sumBy } from "../../../helpers/collections";
 import { getRoleUnit } from "../columnRoles";
 import { memoize } from "../values/memoize";
-import { startsWithDate } from "../values/parseDates";
 import { findReportRules } from "../vocabulary/reportLabels";
 import { POSSIBLE_TOTAL_PATTERN, TOTAL_PATTERN } from "../vocabulary/reportValues";
 import { findColumn, getCellText } from "./assignColumnRoles";
@@ -44,7 +43,7 @@ function createMarkerTest(columns) {
     return row.cells.some((text, index) => {
       if (!POSSIBLE_TOTAL_PATTERN.test(text)) return false;
       if (TOTAL_PATTERN.test(text) || /totals?:?$/i.test(text)) return true;
-      if (dateColumn) return !startsWithDate(dateText);
+      if (dateColumn) return index === dateColumn.index || !/\d/.test(dateText);
       const isName = nameColumns.some((column) => column.index === index);
       return isName ? /^totals? ?(service|retail|product|sale)/i.test(text) : index === 0;
     });
