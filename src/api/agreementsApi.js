@@ -1,5 +1,5 @@
 import { groupBy } from "../helpers/collections";
-import { insertRecords, selectRecords } from "./tables";
+import { deleteRecord, insertRecords, selectRecords } from "./tables";
 
 function attachTiers(agreementRecord, tierRecords = []) {
   return {
@@ -32,6 +32,8 @@ const agreementsApi = {
     await insertRecords(connection, "agreements", [agreement]);
     await insertRecords(connection, "commissionTiers", tierRecords);
   },
+
+  deleteAgreement: (connection, agreementId) => deleteRecord(connection, "agreements", agreementId),
 };
 
 export default agreementsApi;

@@ -1,4 +1,5 @@
 import {
+  createPlaceholders,
   deleteRecord,
   insertRecords,
   selectRecordById,
@@ -7,10 +8,13 @@ import {
 } from "./tables";
 
 const sourcesApi = {
-  listSources: (connection, periodId) =>
-    selectRecords(connection, "sourceDocuments", "WHERE periodId = ? ORDER BY importedAt", [
-      periodId,
-    ]),
+  listSources: (connection, periodIds) =>
+    selectRecords(
+      connection,
+      "sourceDocuments",
+      `WHERE periodId IN ${createPlaceholders(periodIds)} ORDER BY importedAt`,
+      periodIds,
+    ),
 
   listSourcesByDigest: (connection, sha256) =>
     selectRecords(connection, "sourceDocuments", "WHERE sha256 = ?", [sha256]),

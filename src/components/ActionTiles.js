@@ -11,7 +11,9 @@ export default function ActionTiles({ actions, style }) {
       {actions.map(({ icon, label, accessibleLabel = label, tone, onPress }) => (
         <Touchable key={label} aria-label={accessibleLabel} onPress={onPress} style={styles.tile}>
           <IconChip icon={icon} tone={tone} size={40} />
-          <AppText variant="pill">{label}</AppText>
+          <AppText variant="pill" maxFontSizeMultiplier={1.5} style={styles.label}>
+            {label}
+          </AppText>
         </Touchable>
       ))}
     </Card>
@@ -19,13 +21,15 @@ export default function ActionTiles({ actions, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap", padding: 4, borderRadius: 20 },
+  card: { flexDirection: "row", padding: 4, borderRadius: 20 },
   tile: {
     flexGrow: 1,
-    minWidth: 60,
+    flexShrink: 1,
+    minWidth: "25%",
     alignItems: "center",
+    justifyContent: "flex-start",
     gap: 6,
     paddingVertical: 10,
-    paddingHorizontal: 2,
   },
+  label: { textAlign: "center" },
 });

@@ -36,7 +36,7 @@ export const ENTRY_KINDS = {
   bonus: { ...WORK_MONEY, label: "Expected bonus", icon: "gift", field: "bonus" },
   otherPay: { ...WORK_MONEY, label: "Expected other pay", icon: "coins", field: "bonus" },
   hoursBeforePeriod: { ...WORK_HOURS, label: "Hours earlier that week", field: "hours" },
-  paidGross: { ...PAID_MONEY, label: "Gross pay", icon: "receipt" },
+  paidGross: { ...PAID_MONEY, label: "Gross pay", icon: "receipt", field: "gross" },
   paidHourly: { ...PAID_MONEY, label: "Hourly pay", icon: "clock" },
   paidOvertime: { ...PAID_MONEY, label: "Overtime pay", icon: "clock" },
   paidCommission: { ...PAID_MONEY, label: "Commission paid", icon: "percent" },

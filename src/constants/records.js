@@ -51,6 +51,7 @@
  * @property {string} scope A work kind, or "paid" for all kinds of a pay stub.
  * @property {string[]} originIds
  * @property {string|null} countedOriginId null when both origins count.
+ * @property {boolean} isByDay The other origin still counts on days that the counted one lacks.
  */
 
 /**

@@ -1,6 +1,6 @@
 export const PERIOD_STATUSES = {
-  draft: { label: "Draft", tone: "neutral" },
-  complete: { label: "Complete", tone: "success" },
+  draft: { label: "Draft", tone: "warning" },
+  complete: { label: "Complete", tone: "neutral" },
   reported: { label: "Reported", tone: "info" },
 };
 

@@ -4,21 +4,25 @@ import { parsePercent } from "../helpers/numbers";
 
 /** @typedef {{value: number}|{error: string}} ParseResult */
 
-export function parsePercentField(text) {
+export function parsePercentField(text, subject = "the rate") {
   const value = parsePercent(text);
-  return value !== null && value <= 100 ? { value } : { error: "Enter a percent from 0 to 100." };
+  return value !== null && value <= 100
+    ? { value }
+    : { error: `Enter ${subject} as a percent from 0 to 100.` };
 }
 
-function parsePositiveCents(text, maxCents) {
+function parsePositiveCents(text, subject, maxCents) {
   const value = parseCents(text);
-  if (value === null || value <= 0) return { error: "Enter an amount above $0." };
+  if (value === null || value <= 0) return { error: `Enter ${subject} as an amount above $0.` };
   return value <= maxCents
     ? { value }
-    : { error: `Enter ${formatCompactCents(maxCents)} or less.` };
+    : { error: `Enter ${subject} as ${formatCompactCents(maxCents)} or less.` };
 }
 
-export const parseAmountField = (text) => parsePositiveCents(text, LIMITS.maxAmountCents);
-export const parseHourlyRateField = (text) => parsePositiveCents(text, LIMITS.maxHourlyRateCents);
+export const parseAmountField = (text, subject) =>
+  parsePositiveCents(text, subject, LIMITS.maxAmountCents);
+export const parseHourlyRateField = (text) =>
+  parsePositiveCents(text, "the hourly rate", LIMITS.maxHourlyRateCents);
 
 // Collects each field's error, so that a form shows all of them at once.
 export function createFieldReader() {

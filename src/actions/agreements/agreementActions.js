@@ -27,6 +27,7 @@ function createMoveQuestion(periods) {
 
 export async function saveAgreement(services, { form, askQuestion }) {
   const { terms, fieldErrors } = parseAgreementForm(form);
+  if (form.editReason === null) fieldErrors.editReason = "At the top, choose why you are editing.";
   throwIfInvalid(fieldErrors);
   const createId = () => services.crypto.randomUUID();
   const agreement = { ...terms, id: createId(), createdAt: getTimestamp() };
@@ -54,4 +55,9 @@ export async function saveAgreement(services, { form, askQuestion }) {
     }
   });
   return agreement;
+}
+
+// The foreign key refuses a version that a period still links.
+export function deleteAgreement({ database }, { agreementId }) {
+  return database.write((connection) => agreementsApi.deleteAgreement(connection, agreementId));
 }

@@ -3,6 +3,10 @@ import { UserFacingError } from "../../helpers/errors";
 import { loadPeriodRecords } from "../periods/loadPeriods";
 import { loadPagesWithUris } from "./sourceFiles";
 
+export function loadCandidates({ database }, sourceId) {
+  return database.read((connection) => candidatesApi.listCandidates(connection, sourceId));
+}
+
 // Returns the PeriodRecords plus one source with its pages and candidates.
 export async function loadReview(services, { periodId, sourceId }) {
   const records = await loadPeriodRecords(services, { periodId });
@@ -12,8 +16,6 @@ export async function loadReview(services, { periodId, sourceId }) {
     ...records,
     source,
     pages: await loadPagesWithUris(services, sourceId),
-    candidates: await services.database.read((connection) =>
-      candidatesApi.listCandidates(connection, sourceId),
-    ),
+    candidates: await loadCandidates(services, sourceId),
   };
 }

@@ -8,6 +8,7 @@ import {
   findUndecidedOverlap,
   removeObsoleteDecisions,
 } from "../../core/entries/overlaps";
+import { syncStubCopies } from "../../core/entries/stubCopies";
 import { getTimestamp } from "../../helpers/dates";
 
 export function createEntry(services, fields) {
@@ -22,9 +23,12 @@ export function createEntry(services, fields) {
 async function resolveOverlaps({ entries, decisions, sources, askQuestion }) {
   const resolvedEntries = applyDecisions(entries, decisions);
   const overlap = findUndecidedOverlap(resolvedEntries, decisions);
-  if (!overlap) return { resolvedEntries, overlapDecisions: decisions };
+  if (!overlap)
+    return { resolvedEntries: syncStubCopies(resolvedEntries), overlapDecisions: decisions };
 
-  const addedDecisions = await askQuestion(createOverlapQuestion(overlap, { sources, entries }));
+  const addedDecisions = await askQuestion(
+    createOverlapQuestion(overlap, { sources, entries: resolvedEntries }),
+  );
   return resolveOverlaps({
     entries,
     decisions: [...decisions, ...addedDecisions],

@@ -106,11 +106,22 @@ export async function updateEntry(services, { periodId, entryId, form, askQuesti
   });
 }
 
-export async function deleteEntry(services, { periodId, entryId, askQuestion }) {
+// Each row is a stored entry with its new `text`. A blank row deletes its entry.
+export async function updateFigureRows(services, { periodId, rows, askQuestion }) {
+  const records = await loadPeriodRecords(services, { periodId });
+  const otherEntries = records.entries.filter((entry) => !rows.some(({ id }) => id === entry.id));
+  await commitEntries(services, {
+    records,
+    entries: [...otherEntries, ...parseFigureRows(records.period, rows)],
+    askQuestion,
+  });
+}
+
+export async function deleteEntries(services, { periodId, entryIds, askQuestion }) {
   const records = await loadPeriodRecords(services, { periodId });
   await commitEntries(services, {
     records,
-    entries: records.entries.filter((entry) => entry.id !== entryId),
+    entries: records.entries.filter(({ id }) => !entryIds.includes(id)),
     askQuestion,
   });
 }

@@ -22,7 +22,7 @@ export function loadPeriodRecords({ database }, { periodId }) {
     const period = await periodsApi.getPeriod(connection, periodId);
     if (!period) throw new UserFacingError("This pay period no longer exists.");
     const agreements = await agreementsApi.listAgreements(connection);
-    const sources = await sourcesApi.listSources(connection, periodId);
+    const sources = await sourcesApi.listSources(connection, [periodId]);
     for (const source of sources) {
       source.pendingCount = await candidatesApi.countPendingSuggestions(connection, source.id);
     }
@@ -43,10 +43,9 @@ export async function loadComparedPeriod(services, { periodId }) {
 }
 
 async function compareEachPeriod(connection, periods, agreements) {
-  const entries = await entriesApi.listEntries(
-    connection,
-    periods.map((period) => period.id),
-  );
+  const periodIds = periods.map(({ id }) => id);
+  const entries = await entriesApi.listEntries(connection, periodIds);
+  const sources = await sourcesApi.listSources(connection, periodIds);
   const entriesByPeriodId = groupBy(entries, (entry) => entry.periodId);
   return periods.map((period) => ({
     period,
@@ -55,6 +54,7 @@ async function compareEachPeriod(connection, periods, agreements) {
       agreements,
       period,
       entries: entriesByPeriodId.get(period.id) ?? [],
+      sources: sources.filter(({ periodId }) => periodId === period.id),
     }),
   }));
 }

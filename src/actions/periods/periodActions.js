@@ -1,10 +1,13 @@
 import periodsApi from "../../api/periodsApi";
 import { PERIOD_DEFAULTS } from "../../constants/recordDefaults";
+import { getEntryLabel } from "../../core/entries/describeEntry";
 import { findDateError } from "../../core/entries/entryRules";
 import { parsePeriodForm } from "../../core/periods/periodForm";
-import { getTimestamp } from "../../helpers/dates";
+import { removeDuplicates } from "../../helpers/collections";
+import { formatShortDate, getTimestamp } from "../../helpers/dates";
 import { UserFacingError } from "../../helpers/errors";
 import { formatCount } from "../../helpers/numbers";
+import { formatList, formatShortList } from "../../helpers/text";
 import { commitEntries } from "../entries/commitEntries";
 import { purgeDeletedData } from "../storageCleanup";
 import { canCreatePeriod } from "../subscription/entitlement";
@@ -31,11 +34,17 @@ export async function createPeriod(services, { form, writeRelated }) {
   return period;
 }
 
-function createStrandedQuestion(entryCount) {
-  const entriesText = formatCount(entryCount, "entry", "entries");
+function createOutOfRangeQuestion(outOfRangeEntries) {
+  const dates = formatShortList(
+    removeDuplicates(outOfRangeEntries.map(({ date }) => formatShortDate(date))),
+  );
+  const kinds = formatList(
+    removeDuplicates(outOfRangeEntries.map((entry) => getEntryLabel(entry).toLowerCase())),
+  );
+  const entriesText = formatCount(outOfRangeEntries.length, "entry", "entries");
   return {
     title: `${entriesText} would fall outside these dates`,
-    message: "Work dated outside a period can't count toward it.",
+    message: `That is your ${kinds} for ${dates}. Work dated outside a period can't count toward it.`,
     choices: [{ label: `Delete ${entriesText} and save`, value: true, variant: "danger" }],
     cancelLabel: "Keep editing",
   };
@@ -46,7 +55,9 @@ export async function updatePeriod(services, { periodId, form, askQuestion }) {
   const records = await loadPeriodRecords(services, { periodId });
   const entries = records.entries.filter((entry) => findDateError(changes, entry) === null);
   if (entries.length < records.entries.length) {
-    await askQuestion(createStrandedQuestion(records.entries.length - entries.length));
+    await askQuestion(
+      createOutOfRangeQuestion(records.entries.filter((entry) => !entries.includes(entry))),
+    );
   }
   const changesOnlyNote = Object.keys(changes).every(
     (field) => field === "note" || changes[field] === records.period[field],
@@ -61,9 +72,10 @@ export async function updatePeriod(services, { periodId, form, askQuestion }) {
   });
 }
 
-export function linkAgreement({ database }, { periodId, agreementId }) {
+// `changes` link an agreement or apply a raise, neither of which affects an entry.
+export function changePeriodTerms({ database }, { periodId, changes }) {
   return database.write((connection) =>
-    periodsApi.updatePeriod(connection, periodId, { agreementId, status: "draft" }),
+    periodsApi.updatePeriod(connection, periodId, { ...changes, status: "draft" }),
   );
 }
 

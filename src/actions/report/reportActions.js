@@ -6,6 +6,7 @@ import { renderReportHtml } from "../../core/report/renderReportHtml";
 import { createReport, mergeReportChanges } from "../../core/report/reportChoices";
 import { getTimestamp } from "../../helpers/dates";
 import { throwIfCancelled } from "../../helpers/errors";
+import { loadCandidates } from "../documents/loadReview";
 import { loadPagesWithUris } from "../documents/sourceFiles";
 import { loadComparedPeriod } from "../periods/loadPeriods";
 
@@ -27,12 +28,16 @@ export async function loadReportRecords(services, { periodId }) {
     records.sources.map(({ id }) => loadPagesWithUris(services, id)),
   );
   const pages = pageLists.flat();
+  const candidateLists = await Promise.all(
+    records.sources.map(({ id }) => loadCandidates(services, id)),
+  );
   const report = await services.database.read((connection) =>
     getOrCreateReport(services, connection, periodId),
   );
   return {
     ...records,
     pages,
+    candidates: candidateLists.flat(),
     explanations: explainDifferences(records, "my"),
     report: { ...report, redactions: addSuggestedRedactions(report, pages) },
   };

@@ -47,7 +47,9 @@ export default function LineCard({ line, isPartial = false, records, onOpenEntry
   const entryIds = new Set(line.entryIds);
   const entries = records.entries.filter(({ id }) => entryIds.has(id));
   const originNames = removeDuplicates(
-    entries.map((entry) => describeOrigin(entry, records.sources)),
+    entries
+      .filter((entry) => !entry.copiedFromStub)
+      .map((entry) => describeOrigin(entry, records.sources)),
   );
   const details = joinDetails([
     line.remark,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { addZeroEntry, copyStubFigure } from "../../actions/entries/entryActions";
-import { linkAgreement } from "../../actions/periods/periodActions";
+import { changePeriodTerms } from "../../actions/periods/periodActions";
 import { findOfferedAgreement } from "../../core/agreement/versions";
 import { formatValue } from "../../core/entries/entryValues";
 import { formatDate } from "../../helpers/dates";
@@ -31,13 +31,14 @@ function MissingInputRow({ missing, records: { period, agreements }, onFix }) {
       onPress: () => action.run(copyStubFigure, { periodId, kind, value: stubValue }),
     },
     kind && {
-      label: "I had none",
+      label: kind === "paidGross" ? "I was paid nothing" : "I had none",
       onPress: () =>
         action.run(addZeroEntry, { periodId, kind, date: fix.date, throughDate: fix.throughDate }),
     },
     offeredAgreement && {
       label: `Use the terms from ${formatDate(offeredAgreement.effectiveFrom)}`,
-      onPress: () => action.run(linkAgreement, { periodId, agreementId: offeredAgreement.id }),
+      onPress: () =>
+        action.run(changePeriodTerms, { periodId, changes: { agreementId: offeredAgreement.id } }),
     },
   ].filter(Boolean);
 

@@ -73,6 +73,7 @@ export default function StubPeriodForm({ stagedDocument, dates, agreements, peri
           form={form}
           otherPeriods={samePeriod ? [] : periods}
           onChangeStartDate={(startDate) => form.updateValues({ startDate })}
+          onChangeEndDate={(endDate) => form.updateValues({ endDate })}
         />
         <Banner message={samePeriod && "You already have a period with these dates."} />
       </Card>

@@ -1,4 +1,4 @@
-import { deleteEntry, reopenOverlap, updateEntry } from "../../actions/entries/entryActions";
+import { deleteEntries, reopenOverlap, updateEntry } from "../../actions/entries/entryActions";
 import { describeOrigin, describeSourceRows } from "../../core/entries/describeEntry";
 import { toEntryForm } from "../../core/entries/entryRules";
 import { concernsEntry } from "../../core/entries/overlaps";
@@ -64,7 +64,14 @@ export default function EditEntryBottomSheet({ records: { period, sources }, ent
       <Button
         label="Delete entry"
         variant="danger"
-        onPress={() => submission.runDestructive(DELETE_CONFIRMATION, deleteEntry, ids, onClose)}
+        onPress={() =>
+          submission.runDestructive(
+            DELETE_CONFIRMATION,
+            deleteEntries,
+            { periodId: period.id, entryIds: [entry.id] },
+            onClose,
+          )
+        }
       />
     </Sheet>
   );

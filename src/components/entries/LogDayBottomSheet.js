@@ -1,7 +1,8 @@
 import { addFigureRows } from "../../actions/entries/entryActions";
 import { ENTRY_KINDS } from "../../constants/entryKinds";
 import { ORIGIN_IDS } from "../../constants/origins";
-import { clampDate, isDateInRange } from "../../core/entries/entryDates";
+import { clampDate, getAllowedRange, isDateInRange } from "../../core/entries/entryDates";
+import { findDateError } from "../../core/entries/entryRules";
 import { listDayFields } from "../../core/entries/sheetFields";
 import { removeDuplicates } from "../../helpers/collections";
 import { addDays, formatWeekdayDate, getToday } from "../../helpers/dates";
@@ -31,15 +32,35 @@ function describeLoggedKinds(dayEntries) {
   return `You've already logged ${formatList(labels)} for this day. What you enter here is added to that.`;
 }
 
+function acceptsKindOn(period, kind, date) {
+  if (period.noCommission && ENTRY_KINDS[kind].usesCommissionDates) return false;
+  return isDateInRange(date, getAllowedRange(period, kind));
+}
+
+function describeUnavailableKinds(period, date) {
+  const acceptsHours = acceptsKindOn(period, "hours", date);
+  if (acceptsHours === acceptsKindOn(period, "serviceSales", date)) return null;
+  return acceptsHours
+    ? "This check pays no commission for this day. Log its sales in the period whose commission dates include it."
+    : "This check pays only commission for this day. Its hours and tips belong to their own period.";
+}
+
 export default function LogDayBottomSheet({ records: { period, agreement, entries }, onClose }) {
-  const fields = listDayFields(agreement);
+  const allFields = listDayFields(agreement);
   const loggedEntries = entries.filter(({ originId }) => originId === ORIGIN_IDS.typedLog);
   const form = useEditForm(() => ({
-    ...createBlankFigures(fields),
+    ...createBlankFigures(allFields),
     date: getInitialDate(period, loggedEntries),
   }));
   const { values, submission } = form;
   const { date } = values;
+  // A field that she has filled stays, so that changing the date never drops a figure unseen.
+  const fields = allFields.filter(
+    ({ kind, name }) => acceptsKindOn(period, kind, date) || values[name] !== "",
+  );
+
+  const isDateUsable = allFields.some(({ kind }) => acceptsKindOn(period, kind, date));
+  const dateError = isDateUsable ? null : findDateError(period, { kind: "hours", date });
 
   function saveDay(onSaved) {
     const rows = toFigureRows(fields, values).map((row) => ({ ...row, date }));
@@ -48,7 +69,7 @@ export default function LogDayBottomSheet({ records: { period, agreement, entrie
 
   function startNextDay() {
     showToast(`${formatWeekdayDate(date)} saved`);
-    form.updateValues({ ...createBlankFigures(fields), date: addDays(date, 1) });
+    form.updateValues({ ...createBlankFigures(allFields), date: addDays(date, 1) });
   }
 
   return (
@@ -57,14 +78,20 @@ export default function LogDayBottomSheet({ records: { period, agreement, entrie
       isDirty={fields.some(({ name }) => values[name] !== "")}
       onClose={onClose}
     >
-      <DateField label="Date" showsWeekday {...form.getFieldProps("date")} />
+      <DateField label="Date" showsWeekday {...form.getFieldProps("date")} error={dateError} />
       <Banner
         tone="warning"
         message={describeLoggedKinds(loggedEntries.filter((entry) => entry.date === date))}
       />
+      <Banner message={describeUnavailableKinds(period, date)} />
       <FigureFields form={form} fields={fields} />
-      <SubmitButton label="Save day" action={submission} onPress={() => saveDay(onClose)} />
-      {date < period.endDate && (
+      <SubmitButton
+        label="Save day"
+        disabled={!isDateUsable}
+        action={submission}
+        onPress={() => saveDay(onClose)}
+      />
+      {isDateUsable && date < period.endDate && (
         <Button
           label="Save and log the next day"
           variant="secondary"

@@ -1,5 +1,6 @@
 import AddEntryBottomSheet from "./AddEntryBottomSheet";
 import EditEntryBottomSheet from "./EditEntryBottomSheet";
+import EditGroupBottomSheet from "./EditGroupBottomSheet";
 import LogDayBottomSheet from "./LogDayBottomSheet";
 import SplitEntryBottomSheet from "./SplitEntryBottomSheet";
 import TypeStubBottomSheet from "./TypeStubBottomSheet";
@@ -7,6 +8,7 @@ import TypeStubBottomSheet from "./TypeStubBottomSheet";
 const SHEETS_BY_TYPE = {
   addEntry: AddEntryBottomSheet,
   editEntry: EditEntryBottomSheet,
+  editGroup: EditGroupBottomSheet,
   logDay: LogDayBottomSheet,
   splitEntry: SplitEntryBottomSheet,
   typeStub: TypeStubBottomSheet,

@@ -12,7 +12,7 @@ export default function ForecastBanner({ records }) {
     <Banner
       tone="success"
       icon="trending-up"
-      title="Before payday"
+      title={getToday() <= records.period.payDate ? "Before payday" : "From what you've logged"}
       message={sentences.join("\n")}
     />
   );

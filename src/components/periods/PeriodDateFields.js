@@ -17,7 +17,12 @@ function describeOverlaps(otherPeriods, { startDate, endDate }) {
   return `These dates overlap ${names}. You can still save this period.`;
 }
 
-export default function PeriodDateFields({ form, otherPeriods, onChangeStartDate }) {
+export default function PeriodDateFields({
+  form,
+  otherPeriods,
+  onChangeStartDate,
+  onChangeEndDate,
+}) {
   return (
     <>
       <DateField
@@ -25,7 +30,7 @@ export default function PeriodDateFields({ form, otherPeriods, onChangeStartDate
         {...form.getFieldProps("startDate")}
         onChange={onChangeStartDate}
       />
-      <DateField label="End date" {...form.getFieldProps("endDate")} />
+      <DateField label="End date" {...form.getFieldProps("endDate")} onChange={onChangeEndDate} />
       <DateField label="Pay date" {...form.getFieldProps("payDate")} />
       <Banner tone="warning" isAnnounced message={describeOverlaps(otherPeriods, form.values)} />
     </>

@@ -14,8 +14,10 @@ function PreviewRow({ label, figures, notes, isPart }) {
   return (
     <Column gap={4} style={isPart && styles.part}>
       {!isPart && <Divider />}
-      <AppText variant={isPart ? "label" : "strong"}>{label}</AppText>
-      <LineFigures texts={figures} />
+      <AppText variant={isPart ? "label" : "strong"}>
+        {isPart ? `${label}: ${figures.expected}` : label}
+      </AppText>
+      {!isPart && <LineFigures texts={figures} />}
       {notes.map((note, index) => (
         <Caption key={index}>{note}</Caption>
       ))}

@@ -13,6 +13,7 @@ import Card from "../Card";
 import ListRow from "../ListRow";
 import ProgressCard from "../ProgressCard";
 import SubmitButton from "../SubmitButton";
+import describeAdditions from "./describeAdditions";
 import PassphraseFields from "./PassphraseFields";
 import RestoreChoiceCard from "./RestoreChoiceCard";
 
@@ -24,12 +25,12 @@ const PASSPHRASE_FIELDS = [
   },
 ];
 
-function describeRestore({ addedPeriodCount, addedAgreementCount, keptPeriodCount }) {
+function describeRestore({ keptPeriodCount, ...addedCounts }) {
   const keptText =
     keptPeriodCount > 0
       ? ` This phone's copy was kept for ${formatCount(keptPeriodCount, "period")}.`
       : "";
-  return `Added ${formatCount(addedPeriodCount, "period")} and ${formatCount(addedAgreementCount, "version")} of your pay terms.${keptText}`;
+  return `Added ${describeAdditions(addedCounts)}.${keptText}`;
 }
 
 export default function ImportBackupPanel() {

@@ -7,6 +7,7 @@ import Card from "../Card";
 import ChoiceGroup from "../ChoiceGroup";
 import FeatureRow from "../FeatureRow";
 import SubmitButton from "../SubmitButton";
+import describeAdditions from "./describeAdditions";
 
 const formatPeriods = (count) => formatCount(count, "period");
 
@@ -15,12 +16,12 @@ function describeContents({ periodCount, firstDate, lastDate, sourceCount, agree
   return `${formatPeriods(periodCount)}${dates}, ${formatCount(sourceCount, "document")} and ${formatCount(agreementCount, "version")} of your pay terms.`;
 }
 
-function describeMerge({ addedPeriodCount, addedAgreementCount, keptPeriodCount }) {
+function describeMerge({ keptPeriodCount, ...addedCounts }) {
   const keptText =
     keptPeriodCount > 0
       ? ` For ${formatPeriods(keptPeriodCount)} in both, this phone's copy stays.`
       : "";
-  return `Adds ${formatPeriods(addedPeriodCount)} and ${formatCount(addedAgreementCount, "version")} of your terms, and deletes nothing.${keptText}`;
+  return `Adds ${describeAdditions(addedCounts)}, and deletes nothing.${keptText}`;
 }
 
 function describeReplace({ deviceOnlyPeriodCount }) {

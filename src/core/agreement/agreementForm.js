@@ -95,12 +95,15 @@ function readTiers(readField, fieldName, rows, parseEdge) {
   const ends = rows.map((row, index) =>
     rows.length === 1 || isBlank(row.to)
       ? null
-      : readField(`${fieldName}.${index}.to`, parseEdge(row.to)),
+      : readField(`${fieldName}.${index}.to`, parseEdge(row.to, "the tier's end")),
   );
   const tiers = rows.map((row, index) => ({
     from: index === 0 ? 0 : ends[index - 1],
     to: ends[index],
-    ratePct: readField(`${fieldName}.${index}.rate`, parsePercentField(row.rate)),
+    ratePct: readField(
+      `${fieldName}.${index}.rate`,
+      parsePercentField(row.rate, "the commission rate"),
+    ),
   }));
   const tierError = findTierError(tiers);
   if (tierError) readField(`${fieldName}.${tierError.index}.to`, { error: tierError.message });
@@ -118,20 +121,23 @@ function readServiceTerms(readField, form, activeTerms) {
 function readFeeTerms(readField, { productFeeType, commissionBase, feePercent, feePerTicket }) {
   let productFeeValue = 0;
   if (productFeeType === "percent")
-    productFeeValue = readField("feePercent", parsePercentField(feePercent));
+    productFeeValue = readField("feePercent", parsePercentField(feePercent, "the product fee"));
   if (productFeeType === "flatPerTicket")
-    productFeeValue = readField("feePerTicket", parseAmountField(feePerTicket));
+    productFeeValue = readField("feePerTicket", parseAmountField(feePerTicket, "the product fee"));
   return { productFeeType, commissionBase, productFeeValue };
 }
 
-function readOptionalPercent(readField, fieldName, text) {
-  return isBlank(text) ? 0 : readField(fieldName, parsePercentField(text));
+function parseOptionalPercent(text, subject) {
+  return isBlank(text) ? { value: 0 } : parsePercentField(text, subject);
 }
 
 function readRetailTerms(readField, { retailTiers, retailTierMode, retailTierBasis }) {
   if (retailTiers.length === 1) {
     return {
-      retailRatePct: readOptionalPercent(readField, "retailTiers.0.rate", retailTiers[0].rate),
+      retailRatePct: readField(
+        "retailTiers.0.rate",
+        parseOptionalPercent(retailTiers[0].rate, "the retail rate"),
+      ),
     };
   }
   const parseEdge = retailTierBasis === "sales" ? parseAmountField : parsePercentField;
@@ -161,7 +167,7 @@ export function parseAgreementForm(form) {
     ...(activeTerms.settlementWindow && { window: form.window }),
     ...TIP_TERMS[form.tips],
     ...(activeTerms.cardTipFee && {
-      cardTipFeePct: readOptionalPercent(readField, "cardTipFee", form.cardTipFee),
+      cardTipFeePct: readField("cardTipFee", parseOptionalPercent(form.cardTipFee, "the card fee")),
     }),
     workweekStart: form.workweekStart,
     overtime: form.overtime,

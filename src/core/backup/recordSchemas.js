@@ -63,7 +63,12 @@ const payPeriod = z
     raiseDate: date.nullable(),
     raiseHourlyRateCents: z.int().nullable(),
     overlapDecisions: z.array(
-      z.object({ scope: z.string(), originIds: stringArray, countedOriginId: id.nullable() }),
+      z.object({
+        scope: z.string(),
+        originIds: stringArray,
+        countedOriginId: id.nullable(),
+        isByDay: z.boolean(),
+      }),
     ),
   })
   .refine((period) => period.endDate >= period.startDate, "endDate precedes startDate");

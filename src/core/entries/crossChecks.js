@@ -1,35 +1,47 @@
 import { groupBy } from "../../helpers/collections";
-import { selectCoveredEntries } from "./entryDates";
+import { selectOnCommonDays } from "./entryDates";
 import { filterByKind, isCounted, isPaidKind } from "./entryValues";
+import { concernsEntry } from "./overlaps";
 
 /**
  * @typedef {object} CrossCheck
  * @property {string} kind
  * @property {Entry[]} excludedEntries One origin's entries that do not count.
  * @property {Entry[]} countedEntries The entries that count instead.
- * @property {Entry[]} uncoveredEntries That origin's entries outside their dates, which still count.
  */
 
-export function listCrossChecks(entries) {
+// An origin on other days continues the preferred record, as a second week's report does.
+function selectWholeRecord(countedEntries, preferredEntries) {
+  return [...groupBy(countedEntries, ({ originId }) => originId).values()]
+    .filter(
+      (originEntries) =>
+        preferredEntries.includes(originEntries[0]) ||
+        selectOnCommonDays(originEntries, preferredEntries).length === 0,
+    )
+    .flat();
+}
+
+export function listCrossChecks(entries, decisions) {
   const allExcluded = entries.filter(
     (entry) => entry.confirmed && entry.crossCheckOf !== null && !isPaidKind(entry.kind),
   );
   const groups = groupBy(allExcluded, (entry) => `${entry.kind} ${entry.originId}`);
   return [...groups.values()].map((excludedEntries) => {
     const { kind } = excludedEntries[0];
-    const kindEntries = filterByKind(entries, kind);
-    const originEntries = kindEntries.filter(
-      ({ originId }) => originId === excludedEntries[0].originId,
+    const countedEntries = filterByKind(entries, kind).filter(isCounted);
+    const preferredOriginIds = excludedEntries.flatMap((entry) => entry.crossCheckOf);
+    const preferredEntries = countedEntries.filter(({ originId }) =>
+      preferredOriginIds.includes(originId),
     );
-    const countedOriginIds = excludedEntries.flatMap((entry) => entry.crossCheckOf);
-    const preferredEntries = kindEntries.filter(
-      (entry) => isCounted(entry) && countedOriginIds.includes(entry.originId),
+    const isByDay = decisions.some(
+      (decision) => decision.isByDay && concernsEntry(decision, excludedEntries[0]),
     );
     return {
       kind,
       excludedEntries,
-      countedEntries: selectCoveredEntries(preferredEntries, originEntries),
-      uncoveredEntries: originEntries.filter(isCounted),
+      countedEntries: isByDay
+        ? selectOnCommonDays(preferredEntries, excludedEntries)
+        : selectWholeRecord(countedEntries, preferredEntries),
     };
   });
 }

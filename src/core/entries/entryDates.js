@@ -57,13 +57,6 @@ export function formatEntryDates({ date, throughDate }) {
     : formatWeekdayDate(date);
 }
 
-// A record covers every day from its first entry to its last, including the days that it shows no
-// work for. Otherwise work that two records put on different days would count twice.
-export function selectCoveredEntries(entries, recordEntries) {
-  if (recordEntries.length === 0) return [];
-  if (recordEntries.some(({ date }) => date === null)) return entries;
-  const dates = recordEntries.flatMap((entry) => [entry.date, getLastDate(entry)]).sort();
-  return entries.filter((entry) =>
-    hasCommonDays(entry, { date: dates[0], throughDate: dates.at(-1) }),
-  );
+export function selectOnCommonDays(entries, otherEntries) {
+  return entries.filter((entry) => otherEntries.some((other) => hasCommonDays(entry, other)));
 }

@@ -1,20 +1,37 @@
 import { groupBy } from "../../helpers/collections";
 import { formatEntryDates } from "./entryDates";
-import { isPaidKind } from "./entryValues";
+import { isCounted, isPaidKind } from "./entryValues";
 
-// The stub first, then period totals, then days from the newest. `entries` are in date order.
+function getStubTitle(stubEntries) {
+  const title = stubEntries[0].sourceId === null ? "Typed stub" : "Pay stub";
+  return stubEntries.some(isCounted) ? title : `${title}, replaced`;
+}
+
+// Each stub first, then period totals, then days from the newest. `entries` are in date order.
 export function groupEntries(entries) {
-  const paidEntries = entries.filter((entry) => isPaidKind(entry.kind));
-  const periodTotals = entries.filter((entry) => !isPaidKind(entry.kind) && entry.date === null);
-  const entriesByDates = groupBy(
-    entries.filter((entry) => entry.date !== null),
+  const workEntries = entries.filter(({ kind }) => !isPaidKind(kind));
+  const entriesByStub = groupBy(
+    entries.filter(({ kind }) => isPaidKind(kind)),
+    ({ originId }) => originId,
+  );
+  const undatedGroups = groupBy(
+    workEntries.filter(({ date }) => date === null),
+    formatEntryDates,
+  );
+  const datedGroups = groupBy(
+    workEntries.filter(({ date }) => date !== null),
     formatEntryDates,
   );
   return [
-    ["Pay stub", paidEntries],
-    ["Whole period", periodTotals],
-    ...[...entriesByDates].reverse(),
-  ]
-    .map(([title, groupedEntries]) => ({ id: title, title, entries: groupedEntries }))
-    .filter((group) => group.entries.length > 0);
+    ...[...entriesByStub].map(([id, stubEntries]) => ({
+      id,
+      title: getStubTitle(stubEntries),
+      entries: stubEntries,
+    })),
+    ...[...undatedGroups, ...[...datedGroups].reverse()].map(([title, dateEntries]) => ({
+      id: title,
+      title,
+      entries: dateEntries,
+    })),
+  ];
 }

@@ -1,6 +1,6 @@
 // Decides which entries count when two origins describe the same work or the same check.
-import { groupBy } from "../../helpers/collections";
-import { hasCommonDays, selectCoveredEntries } from "./entryDates";
+import { groupBy, removeDuplicates } from "../../helpers/collections";
+import { hasCommonDays } from "./entryDates";
 import { getEntryValue, isCounted, isPaidKind } from "./entryValues";
 
 // A pay stub is kept or replaced as a whole; work is decided for each kind.
@@ -16,7 +16,7 @@ export function isSameFigure(first, second) {
   return hasSameKind(first, second) && hasCommonDays(first, second);
 }
 
-function isInScope(entry, scope) {
+export function isInScope(entry, scope) {
   return scope === PAID_SCOPE ? isPaidKind(entry.kind) : entry.kind === scope;
 }
 
@@ -25,15 +25,15 @@ export function concernsEntry(decision, entry) {
 }
 
 function applyDecision(entries, decision) {
-  const { scope, countedOriginId } = decision;
+  const { scope, countedOriginId, isByDay } = decision;
   const concerned = entries.filter((entry) => isCounted(entry) && concernsEntry(decision, entry));
   const preferred = concerned.filter((entry) => entry.originId === countedOriginId);
-  const others = concerned.filter(
+  const isCounterpart = isByDay ? isSameFigure : hasSameKind;
+  const excluded = concerned.filter(
     (entry) =>
       entry.originId !== countedOriginId &&
-      preferred.some((other) => scope === PAID_SCOPE || hasSameKind(entry, other)),
+      preferred.some((other) => scope === PAID_SCOPE || isCounterpart(entry, other)),
   );
-  const excluded = selectCoveredEntries(others, preferred);
   return entries.map((entry) =>
     excluded.includes(entry) ? { ...entry, crossCheckOf: [countedOriginId] } : entry,
   );
@@ -57,8 +57,9 @@ export function removeObsoleteDecisions(entries, decisions) {
 
 /**
  * @typedef {object} Overlap
- * @property {Entry[]} newEntries Of one kind and one origin.
- * @property {Entry[]} existingEntries The same figures from older origins.
+ * @property {string} kind The first kind found in more than one of the origins.
+ * @property {string} newOriginId
+ * @property {string[]} existingOriginIds Oldest first.
  */
 
 export function findUndecidedOverlap(entries, decisions) {
@@ -69,31 +70,24 @@ export function findUndecidedOverlap(entries, decisions) {
       (decision) => concernsEntry(decision, first) && concernsEntry(decision, second),
     );
 
-  const newestFirst = entries
+  const oldestFirst = entries
     .filter((entry) => isCounted(entry) && getEntryValue(entry) !== 0)
-    .reverse()
-    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+  const entriesByScope = groupBy(oldestFirst, ({ kind }) => (isPaidKind(kind) ? PAID_SCOPE : kind));
 
-  for (const kindEntries of groupBy(newestFirst, (entry) => entry.kind).values()) {
-    const overlapping = kindEntries.filter((entry) =>
-      kindEntries.some((other) => isUndecided(entry, other)),
+  for (const scopeEntries of entriesByScope.values()) {
+    const newestEntry = scopeEntries.findLast((entry) =>
+      scopeEntries.some((other) => isUndecided(entry, other)),
     );
-    if (overlapping.length === 0) continue;
-
-    const [newestEntry] = overlapping;
-    const comparableEntries = kindEntries.filter((entry) => hasSameKind(entry, newestEntry));
-    const newEntries = comparableEntries.filter(
-      ({ originId }) => originId === newestEntry.originId,
-    );
-    const existingOriginIds = comparableEntries
-      .filter((entry) => newEntries.some((other) => isUndecided(entry, other)))
-      .map(({ originId }) => originId);
-    const existingEntries = comparableEntries.filter(({ originId }) =>
-      existingOriginIds.includes(originId),
+    if (!newestEntry) continue;
+    const newEntries = scopeEntries.filter(({ originId }) => originId === newestEntry.originId);
+    const existingEntries = scopeEntries.filter((entry) =>
+      newEntries.some((other) => isUndecided(entry, other)),
     );
     return {
-      newEntries: selectCoveredEntries(newEntries, existingEntries),
-      existingEntries: selectCoveredEntries(existingEntries, newEntries),
+      kind: newestEntry.kind,
+      newOriginId: newestEntry.originId,
+      existingOriginIds: removeDuplicates(existingEntries.map(({ originId }) => originId)),
     };
   }
   return null;

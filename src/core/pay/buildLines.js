@@ -138,9 +138,15 @@ function getSubtotalLabel(addends) {
   const hasBothCommissions = COMMISSION_LINE_IDS.every((id) => listIds(addends).includes(id));
   const labels = addends.map((addend) => {
     if (hasBothCommissions && COMMISSION_LINE_IDS.includes(addend.id)) return "commission";
-    return PAY_LINES[addend.id]?.isInformation ? "draw" : getAddendLabel(addend).toLowerCase();
+    return PAY_LINES[addend.id]?.field === "draw" ? "draw" : getAddendLabel(addend).toLowerCase();
   });
-  return capitalizeFirst(formatList(removeDuplicates(labels)));
+  const [firstLabel, ...otherLabels] = removeDuplicates(labels);
+  const needsSeparator = addends[0].id === GREATER_OF_ID && otherLabels.length > 0;
+  return capitalizeFirst(
+    needsSeparator
+      ? `${firstLabel}, plus ${formatList(otherLabels)}`
+      : formatList([firstLabel, ...otherLabels]),
+  );
 }
 
 // Until the stub's lines add up to gross, an unrecorded part may just be unconfirmed.

@@ -2,21 +2,13 @@ import { PAY_LINES } from "../../constants/payLines";
 import { convertHoursToFraction } from "../../helpers/hours";
 import { listPayrollTipKinds } from "../agreement/terms";
 import { isCounted, sumEntryValues, sumKind } from "../entries/entryValues";
+import { getStubValue } from "../entries/stubCopies";
 import { divideAndRound } from "./arithmetic";
 import { buildLines, buildTotal } from "./buildLines";
 import { calculateExpectedPay } from "./calculateExpectedPay";
 import { createBlocker, findMissingKinds, FIXES, mergeMissing } from "./missingInputs";
-import { findNotices } from "./notices";
+import { findNotices } from "./notices/findNotices";
 import { collectRecordedPay, selectRecordedEntries } from "./recordedPay";
-
-// The work kinds for which she may adopt the stub's figure.
-const STUB_KINDS_BY_WORK_KIND = {
-  hours: "paidHours",
-  tipsCard: "paidTips",
-  tipsCash: "paidCashTips",
-  bonus: "paidBonus",
-  otherPay: "paidOther",
-};
 
 const MISSING_AGREEMENT = createBlocker(
   "agreement",
@@ -29,9 +21,9 @@ const MISSING_AGREEMENT = createBlocker(
 );
 
 function addStubValue(missing, entries) {
-  const isForWholePeriod = missing.id in STUB_KINDS_BY_WORK_KIND;
-  const stubValue = isForWholePeriod ? sumKind(entries, STUB_KINDS_BY_WORK_KIND[missing.id]) : null;
-  return stubValue > 0 ? { ...missing, stubValue } : missing;
+  const isForWholePeriod = missing.id === missing.kind;
+  const stubValue = isForWholePeriod ? getStubValue(entries, missing.kind) : null;
+  return stubValue === null ? missing : { ...missing, stubValue };
 }
 
 function determineOutcome(total, lines, notices) {

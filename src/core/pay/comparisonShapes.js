@@ -47,12 +47,14 @@
 /**
  * @typedef {object} Fix Where a missing input or a notice is resolved.
  * @property {"addEntry"|"typeStub"|"splitEntry"|"countCrossCheck"|"viewEntries"|"editAgreement"|
- *   "editPeriod"} type
+ *   "editPeriod"|"changePeriod"|"reviewSource"} type
  * @property {string} label
  * @property {string} [kind]
  * @property {string|null} [date]
  * @property {string|null} [throughDate]
  * @property {string} [entryId]
+ * @property {string} [sourceId]
+ * @property {Partial<PayPeriod>} [changes]
  */
 
 /**

@@ -36,14 +36,22 @@ function buildRows(lines, comparison, mask) {
     const arithmetic = isTotal && !includesEveryLine ? [] : formatMaskedArithmetic(line, mask);
     return {
       label: isTotal && comparison.isPartial ? `${line.label} (partial)` : line.label,
-      figures: formatMaskedFigures(line, mask),
-      notes: [line.remark?.replace("your", "my"), ...arithmetic].filter(Boolean),
+      // A stub may split a subtotal differently, so a part shows only its expected figure.
+      figures: {
+        ...formatMaskedFigures(line, mask),
+        ...(isPart && { recorded: "", difference: "" }),
+      },
+      notes: [
+        line.remark?.replace("your", "my"),
+        ...arithmetic,
+        line.parts.length > 0 && "Compared as one figure, from these parts:",
+      ].filter(Boolean),
       isPart,
     };
   }
   return lines.flatMap((line) => [
     toRow(line, false),
-    ...line.parts.map((part) => toRow(part, true)),
+    ...line.parts.filter(({ id }) => id !== "drawPaid").map((part) => toRow(part, true)),
   ]);
 }
 

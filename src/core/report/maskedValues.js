@@ -14,23 +14,29 @@ const COVER_TOLERANCE = 0.003;
 // Values are compared in hundredths, since documents print 7:20 as 7.33.
 const toHundredths = (number) => Math.round(Math.abs(number) * 100);
 
-function isMaskedNumber(numberText, mask) {
-  if (numberText === undefined) return false;
-  const hundredths = toHundredths(parseHours(numberText.replaceAll(",", "")));
-  return mask.figures.some(
-    ({ unit, value }) => toHundredths(unit === "money" ? value / 100 : value) === hundredths,
+const parseHundredths = (numberText = "") =>
+  toHundredths(parseHours(numberText.replaceAll(",", "")));
+
+// Returns the non-zero values of `figures` and of the numbers in `texts`, in hundredths.
+export function collectMaskedNumbers(figures, texts) {
+  const figureValues = figures.map(({ unit, value }) =>
+    toHundredths(unit === "money" ? value / 100 : value),
   );
+  const textValues = [...texts.join(" ").matchAll(TOKEN_PATTERN)].map(([, numberText]) =>
+    parseHundredths(numberText),
+  );
+  return new Set([...figureValues, ...textValues].filter((hundredths) => hundredths !== 0));
 }
 
-export function findMaskedTokens(text, mask) {
+export function findMaskedTokens(text, maskedNumbers) {
   return [...text.matchAll(TOKEN_PATTERN)]
-    .filter(([, numberText]) => isMaskedNumber(numberText, mask))
+    .filter(([, numberText]) => maskedNumbers.has(parseHundredths(numberText)))
     .map(([token]) => token);
 }
 
-export function hideMaskedTokens(text, mask) {
+export function hideMaskedTokens(text, maskedNumbers) {
   return text.replace(TOKEN_PATTERN, (token, numberText) =>
-    isMaskedNumber(numberText, mask) ? HIDDEN_TEXT : token,
+    maskedNumbers.has(parseHundredths(numberText)) ? HIDDEN_TEXT : token,
   );
 }
 
@@ -42,8 +48,9 @@ function isCovered(bbox, redactionBoxes) {
   );
 }
 
-export function findUncoveredBoxes({ textBoxes, redactionBoxes }, mask) {
+export function findUncoveredBoxes({ textBoxes, redactionBoxes }, maskedNumbers) {
   return textBoxes.filter(
-    ({ text, bbox }) => findMaskedTokens(text, mask).length > 0 && !isCovered(bbox, redactionBoxes),
+    ({ text, bbox }) =>
+      findMaskedTokens(text, maskedNumbers).length > 0 && !isCovered(bbox, redactionBoxes),
   );
 }

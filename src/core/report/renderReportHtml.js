@@ -42,7 +42,7 @@ function renderRow({ label, figures, notes, isPart }) {
     label,
     figures.expected,
     figures.recorded,
-    isPart ? "" : figures.difference,
+    figures.difference,
   ]);
   const notesHtml = notes.map(
     (note) =>

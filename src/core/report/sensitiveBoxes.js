@@ -20,9 +20,10 @@ const SENSITIVE_PATTERNS = [
     String.raw`(?:^|[^\d.,$/-])(\d{1,6} ?(?:[a-z]|\d+[a-z]{2})[a-z. ]{0,28}?${STREET_TYPE}[^\t]*)`,
     "gi",
   ),
-  /(?:^|[^\d.,$/-])(\d{1,6}[A-Z][A-Za-z]{2,28}(?:St|ST|Ave|AVE|Rd|RD|Dr|Ln|Ct|Way)(?![a-z])[^\t]*)/g,
+  /(?:^|[^\d.,$/-])(\d{1,6} ?[A-Z][A-Za-z. ]{2,28}(?:St|Ave|AVE|Rd|Dr|Ln|Ct|Way)(?![a-z])[^\t]*)/g,
+  /\b((?:apt|apartment|suite|ste)\.? ?#?\d+[a-z]?)/gi,
   /(p\.? ?o\.? ?box ?\d+)/gi,
-  /([A-Za-z][A-Za-z. ]+(?:, ?| )[A-Z]{2},? ?\d{5}(?:-\d{4})?)(?!\d|[.,]\d)/g,
+  /([^\t]*[A-Za-z](?:, ?[A-Z][A-Za-z]A?|[. ][A-Z]{2}),? ?\d{5}(?:-\d{4})?)(?!\d|[.,]\d)/g,
 ];
 const LABEL_ONLY_PATTERN = new RegExp(`(${IDENTIFIER_LABEL})`, "gi");
 const IDENTIFIER_ONLY_PATTERN = new RegExp(`^${IDENTIFIER}$`, "i");

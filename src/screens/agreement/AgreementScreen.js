@@ -17,34 +17,36 @@ import {
   toAgreementForm,
 } from "../../core/agreement/agreementForm";
 import { findAgreementById, getFirstEffectiveDate } from "../../core/agreement/versions";
-import { addDays, getToday } from "../../helpers/dates";
+import { getToday } from "../../helpers/dates";
 import useEditForm from "../../hooks/useEditForm";
 import useGuardUnsavedInput from "../../hooks/useGuardUnsavedInput";
 import useLoadRecords from "../../hooks/useLoadRecords";
 
 const TITLE = "Agreement";
 
-function getChangeDate(agreement) {
-  return agreement && agreement.effectiveFrom >= getToday()
-    ? addDays(agreement.effectiveFrom, 1)
-    : getToday();
-}
-
-// A version opened from a period is being corrected; otherwise the edit is a change from today.
+// With saved periods she must say why she is editing, since a wrong default would leave a typo in
+// them or rewrite their history.
 function createInitialValues({ editedAgreement, isCorrection, periods }) {
-  if (!editedAgreement) return createBlankAgreementForm(getFirstEffectiveDate(periods, getToday()));
-  const effectiveFrom =
-    isCorrection || periods.length === 0
-      ? editedAgreement.effectiveFrom
-      : getChangeDate(editedAgreement);
-  return { ...toAgreementForm(editedAgreement), effectiveFrom };
+  if (!editedAgreement)
+    return {
+      ...createBlankAgreementForm(getFirstEffectiveDate(periods, getToday())),
+      editReason: "change",
+    };
+  return {
+    ...toAgreementForm(editedAgreement),
+    editReason: isCorrection || periods.length === 0 ? "correction" : null,
+  };
 }
 
-function AgreementForm({ editedAgreement, isCorrection, periods, navigation }) {
+function AgreementForm({ editedAgreement, isCorrection, agreements, periods, navigation }) {
   const form = useEditForm(() => createInitialValues({ editedAgreement, isCorrection, periods }));
   const { values, submission } = form;
   const activeTerms = getActiveTerms(values);
   const markSaved = useGuardUnsavedInput(form.isDirty);
+
+  const dateCard = (
+    <EffectiveDateCard form={form} editedAgreement={editedAgreement} agreements={agreements} />
+  );
 
   function saveTerms() {
     submission.run(saveAgreement, { form: values }, () => {
@@ -70,6 +72,7 @@ function AgreementForm({ editedAgreement, isCorrection, periods, navigation }) {
         )
       }
     >
+      {editedAgreement && dateCard}
       <Card title={AGREEMENT_QUESTIONS.payStyle.label} gap={14}>
         <AgreementQuestion form={form} name="payStyle" hidesLabel />
         {values.payStyle && activeTerms.hourly && (
@@ -84,11 +87,7 @@ function AgreementForm({ editedAgreement, isCorrection, periods, navigation }) {
           </Card>
           <MoreTermsCard form={form} activeTerms={activeTerms} />
           <TermsSummaryCard values={values} />
-          <EffectiveDateCard
-            form={form}
-            editedAgreement={editedAgreement}
-            changeDate={getChangeDate(editedAgreement)}
-          />
+          {!editedAgreement && dateCard}
         </>
       )}
     </Screen>
@@ -101,10 +100,13 @@ export default function AgreementScreen({ navigation, route }) {
 
   const { agreements, periods } = result.data;
   const requestedAgreement = findAgreementById(agreements, route.params?.agreementId);
+  const editedAgreement = requestedAgreement ?? agreements[0];
   return (
     <AgreementForm
-      editedAgreement={requestedAgreement ?? agreements[0]}
+      key={editedAgreement?.id}
+      editedAgreement={editedAgreement}
       isCorrection={requestedAgreement !== null}
+      agreements={agreements}
       periods={periods}
       navigation={navigation}
     />

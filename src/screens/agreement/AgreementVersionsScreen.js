@@ -1,5 +1,7 @@
-import { loadAgreementRecords } from "../../actions/agreements/agreementActions";
+import { deleteAgreement, loadAgreementRecords } from "../../actions/agreements/agreementActions";
+import ActionError from "../../components/ActionError";
 import TermsText from "../../components/agreement/TermsText";
+import Button from "../../components/Button";
 import Caption from "../../components/Caption";
 import Card from "../../components/Card";
 import Heading from "../../components/Heading";
@@ -11,8 +13,14 @@ import { findAgreementInEffect } from "../../core/agreement/versions";
 import { convertToIsoDate, formatDate, getToday } from "../../helpers/dates";
 import { formatCount } from "../../helpers/numbers";
 import useLoadRecords from "../../hooks/useLoadRecords";
+import useRunAction from "../../hooks/useRunAction";
 
 const TITLE = "Past versions";
+const DELETE_CONFIRMATION = {
+  title: "Delete this version?",
+  message: "No saved period uses it.",
+  label: "Delete",
+};
 
 function getVersionStatus(agreement, agreements) {
   if (agreement === findAgreementInEffect(agreements, getToday()))
@@ -24,27 +32,54 @@ function getVersionStatus(agreement, agreements) {
     : { label: "Earlier" };
 }
 
-export default function AgreementVersionsScreen() {
+function VersionCard({ agreement, agreements, periods, onCorrect }) {
+  const deletion = useRunAction();
+  const periodCount = periods.filter(({ agreementId }) => agreementId === agreement.id).length;
+  const title = `From ${formatDate(agreement.effectiveFrom)}`;
+  return (
+    <Card gap={8} role="group" aria-label={title}>
+      <Row wraps spreads>
+        <Heading>{title}</Heading>
+        <StatusPill {...getVersionStatus(agreement, agreements)} />
+      </Row>
+      <TermsText agreement={agreement} />
+      <Caption>
+        Saved {formatDate(convertToIsoDate(agreement.createdAt))} · Used by{" "}
+        {formatCount(periodCount, "period")}
+      </Caption>
+      <Row wraps>
+        <Button label="Correct it" variant="secondary" isCompact grows onPress={onCorrect} />
+        {periodCount === 0 && agreements.length > 1 && (
+          <Button
+            label="Delete it"
+            variant="neutral"
+            isCompact
+            grows
+            onPress={() =>
+              deletion.runDestructive(DELETE_CONFIRMATION, deleteAgreement, {
+                agreementId: agreement.id,
+              })
+            }
+          />
+        )}
+      </Row>
+      <ActionError action={deletion} />
+    </Card>
+  );
+}
+
+export default function AgreementVersionsScreen({ navigation }) {
   const result = useLoadRecords(loadAgreementRecords);
   if (!result.data) return <PendingScreen title={TITLE} result={result} />;
-
-  const { agreements, periods } = result.data;
-  const countLinkedPeriods = (agreement) =>
-    periods.filter(({ agreementId }) => agreementId === agreement.id).length;
   return (
     <Screen title={TITLE}>
-      {agreements.map((agreement) => (
-        <Card key={agreement.id} gap={8}>
-          <Row wraps spreads>
-            <Heading>From {formatDate(agreement.effectiveFrom)}</Heading>
-            <StatusPill {...getVersionStatus(agreement, agreements)} />
-          </Row>
-          <TermsText agreement={agreement} />
-          <Caption>
-            Saved {formatDate(convertToIsoDate(agreement.createdAt))} · Used by{" "}
-            {formatCount(countLinkedPeriods(agreement), "period")}
-          </Caption>
-        </Card>
+      {result.data.agreements.map((agreement) => (
+        <VersionCard
+          key={agreement.id}
+          agreement={agreement}
+          {...result.data}
+          onCorrect={() => navigation.push("Agreement", { agreementId: agreement.id })}
+        />
       ))}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { countCrossCheck } from "../../actions/entries/entryActions";
 import { loadComparedPeriod } from "../../actions/periods/loadPeriods";
+import { changePeriodTerms } from "../../actions/periods/periodActions";
 import ActionError from "../../components/ActionError";
-import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Caption from "../../components/Caption";
 import AnswerCard from "../../components/comparison/AnswerCard";
@@ -10,13 +10,13 @@ import EffectiveRateCard from "../../components/comparison/EffectiveRateCard";
 import ExplanationsCard from "../../components/comparison/ExplanationsCard";
 import LineCard from "../../components/comparison/LineCard";
 import MissingInputsCard from "../../components/comparison/MissingInputsCard";
+import NoticeList from "../../components/comparison/NoticeList";
 import PeriodBottomSheet from "../../components/entries/PeriodBottomSheet";
 import Heading from "../../components/Heading";
 import PendingScreen from "../../components/PendingScreen";
 import ForecastBanner from "../../components/periods/ForecastBanner";
 import Screen from "../../components/Screen";
 import { DISCLAIMER } from "../../constants/legalText";
-import { formatCount } from "../../helpers/numbers";
 import useOpenEntrySource from "../../hooks/documents/useOpenEntrySource";
 import useLoadRecords from "../../hooks/useLoadRecords";
 import useRunAction from "../../hooks/useRunAction";
@@ -27,7 +27,7 @@ function Comparison({ records, navigation }) {
   const { period, entries, sources, comparison } = records;
   const periodId = period.id;
   const [sheet, setSheet] = useState(null);
-  const recount = useRunAction();
+  const quickFix = useRunAction();
   const openEntrySource = useOpenEntrySource(sources);
 
   const fixHandlers = {
@@ -35,7 +35,9 @@ function Comparison({ records, navigation }) {
     typeStub: setSheet,
     splitEntry: ({ type, entryId }) =>
       setSheet({ type, entry: entries.find(({ id }) => id === entryId) }),
-    countCrossCheck: ({ entryId }) => recount.run(countCrossCheck, { periodId, entryId }),
+    countCrossCheck: ({ entryId }) => quickFix.run(countCrossCheck, { periodId, entryId }),
+    changePeriod: ({ changes }) => quickFix.run(changePeriodTerms, { periodId, changes }),
+    reviewSource: ({ sourceId }) => navigation.navigate("Review", { periodId, sourceId }),
     viewEntries: () => navigation.popTo("PeriodEditor", { periodId }),
     editAgreement: () => navigation.navigate("Agreement", { agreementId: period.agreementId }),
     editPeriod: () => navigation.navigate("PeriodForm", { periodId }),
@@ -66,29 +68,8 @@ function Comparison({ records, navigation }) {
       }
     >
       <AnswerCard period={period} comparison={comparison} />
-      {comparison.notices.map(({ id, message, fix }) => (
-        <Banner
-          key={id}
-          tone="warning"
-          message={message}
-          links={[{ label: fix.label, onPress: () => applyFix(fix) }]}
-        />
-      ))}
-      <ActionError action={recount} />
-      {sources
-        .filter(({ pendingCount }) => pendingCount > 0)
-        .map(({ id: sourceId, pendingCount, displayName }) => (
-          <Banner
-            key={sourceId}
-            message={`Not counted until you confirm: ${formatCount(pendingCount, "amount")} from ${displayName}.`}
-            links={[
-              {
-                label: "Finish the review",
-                onPress: () => navigation.navigate("Review", { periodId, sourceId }),
-              },
-            ]}
-          />
-        ))}
+      <NoticeList notices={comparison.notices} sources={sources} onFix={applyFix} />
+      <ActionError action={quickFix} />
       <ExplanationsCard records={records} />
       <MissingInputsCard records={records} onFix={applyFix} />
       <ForecastBanner records={records} />

@@ -4,12 +4,10 @@ import { loadComparedPeriod } from "../../actions/periods/loadPeriods";
 import { deletePeriod } from "../../actions/periods/periodActions";
 import ActionTiles from "../../components/ActionTiles";
 import Caption from "../../components/Caption";
-import Card from "../../components/Card";
 import Column from "../../components/Column";
 import EmptyState from "../../components/EmptyState";
-import EntryRow from "../../components/entries/EntryRow";
+import EntryGroupCard from "../../components/entries/EntryGroupCard";
 import PeriodBottomSheet from "../../components/entries/PeriodBottomSheet";
-import Heading from "../../components/Heading";
 import PendingScreen from "../../components/PendingScreen";
 import ExpectedPayFooter from "../../components/periods/ExpectedPayFooter";
 import ForecastBanner from "../../components/periods/ForecastBanner";
@@ -110,19 +108,7 @@ export default function PeriodEditorScreen({ navigation, route }) {
   }
 
   const renderEntryGroup = ({ item: group }) => (
-    <Card gap={2}>
-      <Heading variant="label" color="textMuted">
-        {group.title}
-      </Heading>
-      {group.entries.map((entry) => (
-        <EntryRow
-          key={entry.id}
-          entry={entry}
-          sources={sources}
-          onPress={() => setOpenedSheet({ type: "editEntry", entry })}
-        />
-      ))}
-    </Card>
+    <EntryGroupCard group={group} sources={sources} onOpenSheet={setOpenedSheet} />
   );
   const renderSource = ({ item: source }) => (
     <SourceRow

@@ -11,7 +11,7 @@ import SubmitButton from "../../components/SubmitButton";
 import { getAgreementIdInEffect } from "../../core/agreement/versions";
 import { getFollowingDates, getScheduleDates, PAY_SCHEDULES } from "../../core/periods/periodDates";
 import { toPeriodForm } from "../../core/periods/periodForm";
-import { getToday } from "../../helpers/dates";
+import { addDays, countDaysBetween, getToday } from "../../helpers/dates";
 import useEditForm from "../../hooks/useEditForm";
 import useGuardUnsavedInput from "../../hooks/useGuardUnsavedInput";
 import useLoadRecords from "../../hooks/useLoadRecords";
@@ -50,6 +50,14 @@ function PeriodForm({ title, period, periods, agreements, navigation }) {
     );
   }
 
+  // A new period's pay date keeps its distance from the end.
+  function changeEndDate(endDate) {
+    const payDate = period
+      ? values.payDate
+      : addDays(endDate, countDaysBetween(values.endDate, values.payDate));
+    updateValues({ endDate, payDate });
+  }
+
   function savePeriod() {
     submission.run(
       period ? updatePeriod : createPeriod,
@@ -83,6 +91,7 @@ function PeriodForm({ title, period, periods, agreements, navigation }) {
           form={form}
           otherPeriods={periods.filter(({ id }) => id !== period?.id)}
           onChangeStartDate={changeStartDate}
+          onChangeEndDate={changeEndDate}
         />
       </Card>
       <PeriodTermsCard form={form} agreements={agreements} />

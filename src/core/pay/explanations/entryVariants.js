@@ -151,8 +151,8 @@ function listHoursVariants({ entries }) {
   ].filter(Boolean);
 }
 
-function listCrossCheckVariants(allEntries) {
-  return listCrossChecks(allEntries).map((crossCheck) => ({
+function listCrossCheckVariants({ period }, allEntries) {
+  return listCrossChecks(allEntries, period.overlapDecisions).map((crossCheck) => ({
     id: `otherRecord:${crossCheck.kind}:${crossCheck.excludedEntries[0].originId}`,
     phrase: [
       "the calculation with the other record's ",
@@ -163,5 +163,5 @@ function listCrossCheckVariants(allEntries) {
 }
 
 export function listEntryVariants(context, allEntries) {
-  return [...listHoursVariants(context), ...listCrossCheckVariants(allEntries)];
+  return [...listHoursVariants(context), ...listCrossCheckVariants(context, allEntries)];
 }

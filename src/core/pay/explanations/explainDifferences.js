@@ -1,3 +1,4 @@
+import { sumBy } from "../../../helpers/collections";
 import { formatShortDate } from "../../../helpers/dates";
 import { isCounted } from "../../entries/entryValues";
 import {
@@ -52,12 +53,22 @@ function findMatches(line, lineIds, variants) {
   );
 }
 
+// Greater-of pay has one rate only when it is settled once and printed as one figure.
+function listRatedLines(expectedLine, line) {
+  if (!expectedLine.weighedLines) return [expectedLine];
+  const recordedIds = line.parts.filter(({ recorded }) => recorded).map(({ id }) => id);
+  if (expectedLine.windows.length > 1 || recordedIds.length > 1) return [];
+  return expectedLine.weighedLines.filter(({ id }) =>
+    recordedIds.length === 0 ? id !== "retailCommission" : recordedIds.includes(id),
+  );
+}
+
 // A figure that covers several addends has no rate of its own, so its parts' figures are used.
 function findImpliedRates(line, expectedLines) {
   const hasOvertime = line.parts.some((part) => part.id === "overtime");
   const isSingleFigure = expectedLines.length === 1 && !hasOvertime;
   return expectedLines
-    .flatMap((expectedLine) => expectedLine.weighedLines ?? [expectedLine])
+    .flatMap((expectedLine) => listRatedLines(expectedLine, line))
     .filter(({ id }) => id !== "hourly" || !hasOvertime)
     .map((expectedLine) => {
       const part = line.parts.find(
@@ -70,20 +81,20 @@ function findImpliedRates(line, expectedLines) {
     });
 }
 
+// The total is explained only when the lines' own differences do not account for it.
+function listLinesToExplain({ lines, total }) {
+  const isExplainable = (line) => Boolean(line.difference) && line.recorded !== 0;
+  const differingLines = lines.filter(isExplainable);
+  const isAccountedFor = sumBy(differingLines, (line) => line.difference) === total.difference;
+  return isExplainable(total) && !isAccountedFor ? [...differingLines, total] : differingLines;
+}
+
 // `possessive` is "your" on screen and "my" in a report.
 export function explainDifferences(
   { agreement, period, entries, agreements, comparison },
   possessive = "your",
 ) {
-  const differingLines = comparison.lines.filter((line) => line.difference);
-  const isTotalExplainedByLine =
-    differingLines.length === 1 && differingLines[0].difference === comparison.total.difference;
-  if (
-    comparison.total.difference &&
-    !(isTotalExplainedByLine && differingLines[0].recorded !== 0)
-  ) {
-    differingLines.push(comparison.total);
-  }
+  const differingLines = listLinesToExplain(comparison);
   if (differingLines.length === 0) return [];
 
   const context = { agreement, period, entries: entries.filter(isCounted) };
@@ -97,26 +108,24 @@ export function explainDifferences(
     expectedPay: calculateExpectedPay({ ...context, ...variant.changes }),
   }));
 
-  return differingLines
-    .filter((line) => line.recorded !== 0)
-    .flatMap((line) => {
-      const expectedLines = selectExpectedLines(expectedPay, line);
-      const impliedRates = findImpliedRates(line, expectedLines).map(
-        ({ expectedLine, recordedCents }) => ({
-          id: `impliedRate:${expectedLine.id}`,
-          type: "impliedRate",
-          sentence: describeImpliedRate(expectedLine, recordedCents, possessive),
-        }),
-      );
-      return [
-        ...findMatches(line, expectedLines.flatMap(listAddendLineIds), variants),
-        ...impliedRates,
-      ]
-        .filter(({ sentence }) => sentence !== null)
-        .map((explanation) => ({
-          ...explanation,
-          id: `${line.id}/${explanation.id}`,
-          lineId: line.id,
-        }));
-    });
+  return differingLines.flatMap((line) => {
+    const expectedLines = selectExpectedLines(expectedPay, line);
+    const impliedRates = findImpliedRates(line, expectedLines).map(
+      ({ expectedLine, recordedCents }) => ({
+        id: `impliedRate:${expectedLine.id}`,
+        type: "impliedRate",
+        sentence: describeImpliedRate(expectedLine, recordedCents, possessive),
+      }),
+    );
+    return [
+      ...findMatches(line, expectedLines.flatMap(listAddendLineIds), variants),
+      ...impliedRates,
+    ]
+      .filter(({ sentence }) => sentence !== null)
+      .map((explanation) => ({
+        ...explanation,
+        id: `${line.id}/${explanation.id}`,
+        lineId: line.id,
+      }));
+  });
 }

@@ -2,6 +2,7 @@ import { PAY_LINES } from "../../../constants/payLines";
 import { removeDuplicates } from "../../../helpers/collections";
 import { formatDate } from "../../../helpers/dates";
 import { getActiveFeeType, listWeighedCommissionIds } from "../../agreement/terms";
+import { filterByKind } from "../../entries/entryValues";
 import { toPercentFigure } from "../figures";
 import { COMMISSION_LINE_IDS } from "../lines/rules";
 
@@ -23,11 +24,21 @@ const OPTIONAL_LINE_IDS = ["overtime", "retailCommission", "tips", "bonus", "oth
 
 const getOtherTierMode = (tierMode) => (tierMode === "flat" ? "marginal" : "flat");
 
-function listOmittedLineVariants({ agreement }, lineIds) {
+// A line that the stub pays was not left out, even when its amount equals the difference.
+function isPaidOnStub(entries, lineId) {
+  return filterByKind(entries, PAY_LINES[lineId].paidKind).some(
+    ({ amountCents, commissionType }) =>
+      amountCents !== 0 && (lineId !== "retailCommission" || commissionType === "retail"),
+  );
+}
+
+function listOmittedLineVariants({ agreement, entries }, lineIds) {
   const weighedIds =
     agreement.payBasis === "greaterOf" ? listWeighedCommissionIds(agreement) : COMMISSION_LINE_IDS;
   const commissionIds = lineIds.filter((id) => weighedIds.includes(id));
-  const variants = OPTIONAL_LINE_IDS.filter((id) => lineIds.includes(id)).map((id) => ({
+  const variants = OPTIONAL_LINE_IDS.filter(
+    (id) => lineIds.includes(id) && !isPaidOnStub(entries, id),
+  ).map((id) => ({
     id: `without:${id}`,
     phrase: [`the calculation without ${PAY_LINES[id].label.toLowerCase()}`],
     changes: { omittedLineIds: [id] },

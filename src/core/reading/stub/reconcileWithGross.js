@@ -104,7 +104,9 @@ export function reconcileWithGross(payFindings, grossFindings, unlabelledFigures
     (kind === "paidFee" && index > lastCommissionIndex) || (kind === "paidDraw" && value < 0);
   const memoChecks = earnings
     .filter((finding, index) => !parts.includes(finding) && !isDeduction(finding, index))
-    .map(withdrawMemoRow);
+    .map(withdrawMemoRow)
+    // A row that repeats a part of the gross is withdrawn too, but is not outside it.
+    .filter(({ finding }) => !parts.some(({ value }) => value === finding.value));
 
   const repeats = grossFindings.filter((other) => other !== gross && other.value === gross.value);
   for (const repeat of repeats) markAsTotal(repeat, [gross]);

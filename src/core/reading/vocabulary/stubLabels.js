@@ -35,7 +35,10 @@ const STUB_LABEL_RULES = [
       "(total )?(paid |work(ed)? )?(hours|hrs) (worked|paid)? (this (pay )?period)?",
     ),
   },
-  { kind: null, pattern: matchAnywhere("^net(?!.*comm)|net (pay|amount|check)|take home") },
+  {
+    kind: null,
+    pattern: matchAnywhere("^net(?!.*comm)|net (pay|amount|check)|take home(?!.*(comm|bonus))"),
+  },
   { kind: null, pattern: matchAnywhere("^(?!.*(tip|reimb|bonus)).*(taxable|subject to)") },
   {
     kind: null,
@@ -62,7 +65,7 @@ const STUB_LABEL_RULES = [
     kind: "paidFee",
     pattern: matchAnywhere(
       "back bar",
-      "(prod(uct)?|colou?r|supply|supplies|chemical|shop|house)s? (charge|chg|fee|cost|usage|ded)",
+      "(prod(uct)?|colou?r|supply|supplies|chemical|shop|house)s? (bar)? (charge|chg|fee|cost|usage|ded)",
     ),
   },
   {
@@ -126,7 +129,10 @@ const STUB_LABEL_RULES = [
 
 const COMMISSION_TYPE_RULES = [
   { commissionType: null, pattern: matchAnywhere("(serv|svc).*(retail|product(?!iv))") },
-  { commissionType: "retail", pattern: matchAnywhere("retail|^ret(?!ro)|rtl|prod(?!ucti)|merch") },
+  {
+    commissionType: "retail",
+    pattern: matchAnywhere("retail|^ret(?!ro)|rtl|prod(?!ucti)|merch|take home"),
+  },
   { commissionType: "service", pattern: matchAnywhere("serv|svc|srv") },
 ];
 
