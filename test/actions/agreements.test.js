@@ -1,6 +1,5 @@
-import { loadAgreementRecords, saveAgreement } from "../../src/actions/agreements/agreementActions";
+import { loadAgreementRecords } from "../../src/actions/agreements/agreementActions";
 import { loadPeriodRecords } from "../../src/actions/periods/loadPeriods";
-import { createBlankAgreementForm } from "../../src/core/agreement/agreementForm";
 import { findAgreementInEffect, getFirstEffectiveDate } from "../../src/core/agreement/versions";
 import { answerWith, createPeriodFixture } from "../fakes/createPeriodFixture";
 
@@ -9,33 +8,23 @@ beforeEach(async () => {
   fixture = await createPeriodFixture();
 });
 
-function saveHourlyTerms(hourlyRate, effectiveFrom, askQuestion) {
-  const form = {
-    ...createBlankAgreementForm(effectiveFrom),
-    payStyle: "hourlyOnly",
-    tips: "none",
-    hourlyRate,
-  };
-  return saveAgreement(fixture.services, { form, askQuestion });
-}
-
 const loadLinkedAgreement = async () =>
   (await loadPeriodRecords(fixture.services, fixture)).agreement;
 
 test("a version that starts after the period's first day does not link to it", async () => {
-  await saveHourlyTerms("10", "2027-01-04");
+  await fixture.saveHourlyTerms("10", "2027-01-04");
   expect(await loadLinkedAgreement()).toBeNull();
 });
 
 test("a version dated before the linked one leaves the period alone", async () => {
-  await saveHourlyTerms("10", "2027-01-03");
-  await saveHourlyTerms("9", "2026-01-01");
+  await fixture.saveHourlyTerms("10", "2027-01-03");
+  await fixture.saveHourlyTerms("9", "2026-01-01");
   expect(await loadLinkedAgreement()).toMatchObject({ hourlyRateCents: 1000 });
 });
 
 test("of two versions with one effective date, the later saved is in effect", async () => {
-  await saveHourlyTerms("10", "2027-01-01");
-  await saveHourlyTerms("11", "2027-01-01", answerWith("Keep the old terms"));
+  await fixture.saveHourlyTerms("10", "2027-01-01");
+  await fixture.saveHourlyTerms("11", "2027-01-01", answerWith("Keep the old terms"));
   const { agreements } = await loadAgreementRecords(fixture.services);
   expect(findAgreementInEffect(agreements, "2027-02-01")).toMatchObject({ hourlyRateCents: 1100 });
 });

@@ -1,12 +1,14 @@
 import { confirmCandidate } from "../../src/actions/documents/candidateActions";
 import { stageDocument } from "../../src/actions/documents/importDocument";
 import { rereadSource, rotatePage } from "../../src/actions/documents/sourceActions";
-import { deletePeriod } from "../../src/actions/periods/periodActions";
+import { loadComparedPeriod } from "../../src/actions/periods/loadPeriods";
+import { deletePeriod, updatePeriod } from "../../src/actions/periods/periodActions";
 import { loadReportRecords, saveRedactions } from "../../src/actions/report/reportActions";
 import { sweepUnreferencedFiles } from "../../src/actions/storageCleanup";
 import { selectRecords, TABLE_NAMES } from "../../src/api/tables";
 import { findOpenQuestion, toCandidateForm } from "../../src/core/documents/candidates";
-import { createPeriodFixture } from "../fakes/createPeriodFixture";
+import { findDisclosures } from "../../src/core/report/findDisclosures";
+import { createPeriodFixture, PERIOD_FORM } from "../fakes/createPeriodFixture";
 
 const STUB =
   "Earnings|Hours|Current\nRegular|40.00|400.00\nOvertime|2.00|30.00\nGross Pay|42.00|430.00";
@@ -91,4 +93,46 @@ test("the start-up sweep keeps exactly the referenced files", async () => {
   contents.set("sources/orphan.jpg", new Uint8Array(1)).set("temp/report.pdf", new Uint8Array(1));
   await sweepUnreferencedFiles(fixture.services);
   expect([...contents.keys()]).toEqual([source.fileUri, pages[0].filePath]);
+});
+
+describe("with hourly terms", () => {
+  beforeEach(() => fixture.saveHourlyTerms("10", "2027-01-01"));
+  const loadNotices = async () =>
+    (await loadComparedPeriod(fixture.services, fixture)).comparison.notices;
+
+  test("extending a period points out an export that has rows for the added days", async () => {
+    await fixture.importAndConfirm("hours.csv", "Date,Hours\n2027-01-04,8\n2027-01-18,8");
+    const { agreementId } = (await loadComparedPeriod(fixture.services, fixture)).period;
+    await updatePeriod(fixture.services, {
+      periodId: fixture.periodId,
+      form: { ...PERIOD_FORM, agreementId, endDate: "2027-01-23" },
+    });
+    expect(await loadNotices()).toMatchObject([
+      { message: expect.stringContaining("rows for the added days") },
+    ]);
+  });
+
+  test("a confirmed stub from another period is pointed out in the comparison", async () => {
+    await fixture.importAndConfirm(
+      "stub.png",
+      "Period Ending: 12/26/2026\nEarnings|Current\nGross Pay|430.00",
+    );
+    expect(await loadNotices()).toMatchObject([
+      { message: expect.stringContaining("ends on Dec 26, 2026") },
+    ]);
+  });
+
+  test.each([
+    ["hourlyRate", "17.25"],
+    ["gross", "690.00"],
+    ["gross", "4,140.00"],
+  ])("masking %s finds a stub's own unconfirmed %s", async (field, expectedText) => {
+    const { source } = await fixture.importFile(
+      "stub.png",
+      "Earnings|Rate|Current|YTD\nRegular|17.25|600.00|\nGross Pay||690.00|4,140.00",
+    );
+    const records = await loadReportRecords(fixture.services, fixture);
+    const report = { ...records.report, includedSourceIds: [source.id], maskedFields: [field] };
+    expect(findDisclosures(records, report).message).toContain(expectedText);
+  });
 });

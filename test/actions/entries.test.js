@@ -40,7 +40,7 @@ test("commission dates bound sales instead of the period's dates", async () => {
   );
 });
 
-test("shortening a period deletes only the stranded entries, once she agrees", async () => {
+test("shortening a period deletes only the out-of-range entries, once she agrees", async () => {
   await fixture.typeFigures({ hours: "8" }, { date: "2027-01-04" });
   await fixture.typeFigures({ hours: "5" }, { date: "2027-01-12" });
   await updatePeriod(fixture.services, {

@@ -67,3 +67,43 @@ test("leaving a half-filled form asks first, and staying keeps the input", async
   await app.pressButton("Keep editing");
   await expect(app.getField("Service commission rate")).toHaveValue("40");
 });
+
+test.describe("editing terms that a saved period uses", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.saveAgreement({ payStyle: "Hourly only", fields: { "Hourly rate": "10" } });
+    await app.createPeriod();
+    await app.logDay("2026-11-12", { Hours: "8" });
+    await app.returnToHistory();
+    await app.pressButton("Agreement");
+    await app.fillFields({ "Hourly rate": "12" });
+  });
+
+  async function saveAsRaise(app) {
+    await app.selectChoice("My terms changed");
+    await app.fillFields({ "Effective from": "2026-11-09" });
+    await app.pressButton("Save terms");
+    await app.expectScreen("Chairtally");
+  }
+
+  test("needs a reason, since neither default is safe", async ({ app, page }) => {
+    await app.pressButton("Save terms");
+    await expect(page.getByRole("alert")).toContainText("choose why you are editing");
+  });
+
+  test("a raise inside the period is applied from its notice", async ({ app }) => {
+    await saveAsRaise(app);
+    await app.openPeriod();
+    await app.pressButton("View comparison");
+    await app.pressButton("Use $12.00 an hour from Nov 9");
+    await expect(app.getGroup("Hourly pay")).toContainText("Expected$96.00");
+  });
+
+  test("a version that no period uses can be deleted", async ({ app }) => {
+    await saveAsRaise(app);
+    await app.pressButton("Agreement");
+    await app.pressButton("Past versions");
+    await app.pressButton("Delete it");
+    await app.pressButton("Delete");
+    await expect(app.getGroup(/^From /)).toHaveText([/^From Jan 1, 2026/]);
+  });
+});

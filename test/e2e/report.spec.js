@@ -213,7 +213,9 @@ test("a masked value on an included page is pointed out and covered with a tap",
   await openBuilder(app, createStubPng());
   await app.pressButton("Hide figures");
   await app.toggleCheckbox("Hide tips");
-  await expect(page.getByRole("alert")).toContainText("on page 1 of the pay stub (775.00)");
+  await expect(page.getByRole("alert")).toContainText(
+    "on page 1 of the pay stub (775.00 and 4,650.00)",
+  );
   await app.pressButton("Cover it");
   await expect(page.getByRole("alert")).toHaveCount(0);
   const {

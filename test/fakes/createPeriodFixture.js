@@ -1,9 +1,11 @@
+import { saveAgreement } from "../../src/actions/agreements/agreementActions";
 import { confirmAsRead } from "../../src/actions/documents/candidateActions";
 import { addDocumentToPeriod, stageDocument } from "../../src/actions/documents/importDocument";
 import { loadReview } from "../../src/actions/documents/loadReview";
 import { addFigureRows } from "../../src/actions/entries/entryActions";
 import { loadPeriodRecords } from "../../src/actions/periods/loadPeriods";
 import { createPeriod } from "../../src/actions/periods/periodActions";
+import { createBlankAgreementForm } from "../../src/core/agreement/agreementForm";
 import { isSuggestion } from "../../src/core/documents/candidates";
 import { isCounted, sumKind } from "../../src/core/entries/entryValues";
 import { toPeriodForm } from "../../src/core/periods/periodForm";
@@ -24,12 +26,10 @@ function createImageServices(files) {
   const readText = async (uri) =>
     new TextDecoder().decode(await files.readBytes(uri.replace("memory://", "")));
   const toBoxes = (line, rowIndex) =>
-    line
-      .split("|")
-      .map((text, columnIndex) => ({
-        text,
-        bbox: { x: 40 + columnIndex * 240, y: 40 + rowIndex * 40, w: 150, h: 24 },
-      }));
+    line.split("|").map((text, columnIndex) => ({
+      text,
+      bbox: { x: 40 + columnIndex * 240, y: 40 + rowIndex * 40, w: 150, h: 24 },
+    }));
   return {
     imageNormalizer: { normalizeImage: async (uri) => ({ uri, width: 1000, height: 1000 }) },
     ocr: {
@@ -70,6 +70,15 @@ export async function createPeriodFixture() {
     loadEntries,
     importFile,
     sumCounted: async (kind) => sumKind((await loadEntries()).filter(isCounted), kind),
+    saveHourlyTerms(hourlyRate, effectiveFrom, askQuestion) {
+      const form = {
+        ...createBlankAgreementForm(effectiveFrom),
+        payStyle: "hourlyOnly",
+        tips: "none",
+        hourlyRate,
+      };
+      return saveAgreement(services, { form, askQuestion });
+    },
     typeFigures(textsByKind, { date = null, askQuestion } = {}) {
       const rows = Object.entries(textsByKind).map(([kind, text]) => ({
         name: kind,

@@ -246,6 +246,7 @@ export async function seedPeriod({ database, files }, periodIndex, sizes = {}) {
     scope: "serviceSales",
     originIds: [ORIGIN_IDS.typedLog, salesReport.id],
     countedOriginId: salesReport.id,
+    isByDay: true,
   };
   const tables = {
     payPeriods: [{ ...period, overlapDecisions: [overlapDecision] }],

@@ -158,3 +158,18 @@ test("pay with no difference has no explanation", () => {
   const entries = createEntries({ hours: 10, paidHourly: 15_000, paidGross: 15_000 });
   expect(explainDifferences(createRecords({ terms: HOURLY, entries }))).toEqual([]);
 });
+
+test("a bonus that the stub pays is not offered as left out", () => {
+  const entries = createEntries({ hours: 30, bonus: 10_000, paidBonus: 10_000, paidGross: 45_000 });
+  expect(listSentences({ terms: HOURLY, entries }, "match")).toEqual([]);
+});
+
+test("greater-of pay printed as hourly pay plus a top-up implies no rate", () => {
+  const entries = createEntries({
+    hours: 32,
+    serviceSales: 200_000,
+    paidHourly: 38_400,
+    paidCommission: 30_000,
+  });
+  expect(listSentences({ terms: GREATER_OF, entries }, "impliedRate")).toEqual([]);
+});

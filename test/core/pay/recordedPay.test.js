@@ -168,7 +168,7 @@ describe("things to check", () => {
 
   test("a version that starts inside the period is named", () => {
     const otherAgreements = [
-      createAgreement({ ...TERMS, id: "newer", effectiveFrom: "2027-01-10" }),
+      createAgreement({ ...TERMS, id: "newer", effectiveFrom: "2027-01-10", retailRatePct: 5 }),
     ];
     const { comparison } = createRecords({ terms: TERMS, entries: [], otherAgreements });
     expect(listIds(comparison.notices)).toEqual(["newerAgreement"]);

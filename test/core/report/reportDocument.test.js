@@ -40,7 +40,7 @@ const STUB = {
 
 function createReportRecords(figures = { ...WORK, ...STUB }, terms = TERMS) {
   const records = createRecords({ terms, entries: createEntries(figures), period: ONE_WEEK });
-  return { ...records, pages: [], explanations: explainDifferences(records, "my") };
+  return { ...records, pages: [], candidates: [], explanations: explainDifferences(records, "my") };
 }
 
 const createDraft = (changes = {}) => mergeReportChanges(createReport("report", "period"), changes);
@@ -93,7 +93,7 @@ test("lines that she left out leave no figure or term behind", () => {
 });
 
 test("a spreadsheet's table omits the figures of lines that she left out", () => {
-  const sources = [{ id: "export", format: "spreadsheet", docType: "salesReport" }];
+  const sources = [{ id: "export", format: "spreadsheet", docType: "salesReport", details: {} }];
   const entries = createEntries({ serviceSales: 287_600, tipsCard: 35_819 }).map((entry) => ({
     ...entry,
     sourceId: "export",
