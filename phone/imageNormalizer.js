@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-async function withRenderedImage(context, task) {
+async function runWithRenderedImage(context, task) {
   const image = await context.renderAsync();
   try {
     return await task(image);
@@ -20,8 +20,8 @@ export const imageNormalizer = {
     const context = ImageManipulator.manipulate(uri);
     try {
       if (rotationDegrees !== 0) context.rotate(rotationDegrees);
-      await withRenderedImage(context, (image) => limitSize(context, image, maxSidePixels));
-      const saved = await withRenderedImage(context, (image) =>
+      await runWithRenderedImage(context, (image) => limitSize(context, image, maxSidePixels));
+      const saved = await runWithRenderedImage(context, (image) =>
         image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 }),
       );
       return { uri: saved.uri, width: saved.width, height: saved.height };

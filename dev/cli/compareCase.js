@@ -45,7 +45,7 @@ function findCaseError({ agreement, period, entries }) {
 }
 
 // A case gives only the fields that differ from the record defaults.
-export function toRecords(payCase) {
+function toRecords(payCase) {
   return {
     agreement: { ...AGREEMENT_DEFAULTS, ...payCase.agreement },
     period: { ...PERIOD_DEFAULTS, ...payCase.period },

@@ -3,7 +3,7 @@ import { ServiceError } from "../../phone/ServiceError";
 import { PLANS } from "../../src/constants/plans";
 import { PRODUCT_IDS } from "../../src/constants/products";
 
-export const SLOW_STORE_DELAY_MS = 4000;
+const SLOW_STORE_DELAY_MS = 4000;
 const FREE_ENTITLEMENT = { isPro: false, productId: null, expiresAt: null };
 const PRODUCTS = [
   { id: PRODUCT_IDS.monthly, price: "$3.99" },

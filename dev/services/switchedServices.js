@@ -1,6 +1,6 @@
 // Real services that a switch can make fail.
+import html2canvas from "html2canvas";
 import { openSqlConnection as openRealConnection } from "../../phone/openSqlConnection";
-import { viewCapture as realViewCapture } from "../../phone/viewCapture";
 import { UserFacingError } from "../../src/helpers/errors";
 import { getSwitch } from "../switches";
 import realOcr from "./ocr";
@@ -32,7 +32,12 @@ export const ocr = { recognize: (imageUri) => RECOGNIZERS_BY_MODE[getSwitch("ocr
 export const viewCapture = {
   async captureView(viewRef) {
     if (getSwitch("capture") === "failing") throw new Error('The capture switch is "failing"');
-    return realViewCapture.captureView(viewRef);
+    // react-native-view-shot would clone every mounted screen for each capture.
+    const view = viewRef.current;
+    const isUnrelated = (element) =>
+      !element.closest("head") && !element.contains(view) && !view.contains(element);
+    const canvas = await html2canvas(view, { ignoreElements: isUnrelated, logging: false });
+    return canvas.toDataURL("image/jpeg", 0.9);
   },
 };
 

@@ -22,5 +22,5 @@ export default function FigureCells({ cells }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: "flex-end", rowGap: 4 },
-  cell: { minWidth: "33%", maxWidth: "100%", alignItems: "flex-end", paddingLeft: 4 },
+  cell: { minWidth: "33%", maxWidth: "100%", alignItems: "flex-end", paddingLeft: 10 },
 });

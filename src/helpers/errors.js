@@ -36,7 +36,7 @@ export function getUserMessage(error, fallbackMessage) {
   return error instanceof UserFacingError ? error.message : fallbackMessage;
 }
 
-export async function withUserMessage(promise, message) {
+export async function attachUserMessage(promise, message) {
   try {
     return await promise;
   } catch (cause) {

@@ -1,7 +1,7 @@
 import { loadAgreementRecords } from "../../src/actions/agreements/agreementActions";
 import { loadPeriodRecords } from "../../src/actions/periods/loadPeriods";
 import { findAgreementInEffect, getFirstEffectiveDate } from "../../src/core/agreement/versions";
-import { answerWith, createPeriodFixture } from "../fakes/createPeriodFixture";
+import { createAnswerMock, createPeriodFixture } from "../fakes/createPeriodFixture";
 
 let fixture;
 beforeEach(async () => {
@@ -24,7 +24,7 @@ test("a version dated before the linked one leaves the period alone", async () =
 
 test("of two versions with one effective date, the later saved is in effect", async () => {
   await fixture.saveHourlyTerms("10", "2027-01-01");
-  await fixture.saveHourlyTerms("11", "2027-01-01", answerWith("Keep the old terms"));
+  await fixture.saveHourlyTerms("11", "2027-01-01", createAnswerMock("Keep the old terms"));
   const { agreements } = await loadAgreementRecords(fixture.services);
   expect(findAgreementInEffect(agreements, "2027-02-01")).toMatchObject({ hourlyRateCents: 1100 });
 });

@@ -1,7 +1,7 @@
 import { splitEntry } from "../../src/actions/entries/entryActions";
 import { loadPeriodRecords } from "../../src/actions/periods/loadPeriods";
 import { updatePeriod } from "../../src/actions/periods/periodActions";
-import { answerWith, createPeriodFixture, PERIOD_FORM } from "../fakes/createPeriodFixture";
+import { createAnswerMock, createPeriodFixture, PERIOD_FORM } from "../fakes/createPeriodFixture";
 
 let fixture;
 beforeEach(async () => {
@@ -46,7 +46,7 @@ test("shortening a period deletes only the out-of-range entries, once she agrees
   await updatePeriod(fixture.services, {
     periodId: fixture.periodId,
     form: { ...PERIOD_FORM, endDate: "2027-01-09" },
-    askQuestion: answerWith("Delete 1 entry"),
+    askQuestion: createAnswerMock("Delete 1 entry"),
   });
   expect(await fixture.sumCounted("hours")).toBe(8);
 });

@@ -6,7 +6,7 @@ import {
   reopenOverlap,
 } from "../../src/actions/entries/entryActions";
 import { CancellationError } from "../../src/helpers/errors";
-import { answerWith, createPeriodFixture } from "../fakes/createPeriodFixture";
+import { createAnswerMock, createPeriodFixture } from "../fakes/createPeriodFixture";
 
 const TIMECARD = "Date,Hours\n2027-01-04,7\n2027-01-05,6";
 const FIRST_STUB = "Earnings|Current\nRegular|400.00\nBonus|50.00\nGross Pay|450.00";
@@ -20,7 +20,7 @@ beforeEach(async () => {
 describe("a timecard of 7 and 6 hours beside a log of 8 hours on the first day", () => {
   beforeEach(() => fixture.typeFigures({ hours: "8" }, { date: "2027-01-04" }));
   const importTimecard = (labelText) =>
-    fixture.importAndConfirm("timecard.csv", TIMECARD, answerWith(labelText));
+    fixture.importAndConfirm("timecard.csv", TIMECARD, createAnswerMock(labelText));
 
   test.each([
     ["count both", 21],
@@ -68,14 +68,14 @@ describe("a timecard of 7 and 6 hours beside a log of 8 hours on the first day",
     await reopenOverlap(fixture.services, {
       periodId: fixture.periodId,
       entryId: loggedEntry.id,
-      askQuestion: answerWith("count the timecard"),
+      askQuestion: createAnswerMock("count the timecard"),
     });
     expect(await fixture.sumCounted("hours")).toBe(13);
   });
 
   test("a typed total beside both records is asked about once", async () => {
     await importTimecard("count your daily log");
-    const askQuestion = answerWith("count your typed total");
+    const askQuestion = createAnswerMock("count your typed total");
     await fixture.typeFigures({ hours: "15" }, { askQuestion });
     expect([askQuestion.mock.calls.length, await fixture.sumCounted("hours")]).toEqual([1, 15]);
   });
@@ -89,7 +89,7 @@ test.each(["count your daily log", "count the timecard"])(
     await fixture.importAndConfirm(
       "timecard.csv",
       "Date,Hours\n2027-01-04,8\n2027-01-06,8\n2027-01-09,8",
-      answerWith(labelText),
+      createAnswerMock(labelText),
     );
     expect(await fixture.sumCounted("hours")).toBe(24);
   },
@@ -116,18 +116,18 @@ describe("a second stub", () => {
   beforeEach(() => fixture.importAndConfirm("first.png", FIRST_STUB));
 
   test("is asked about once", async () => {
-    const askQuestion = answerWith("Another check");
+    const askQuestion = createAnswerMock("Another check");
     await fixture.importAndConfirm("second.png", SECOND_STUB, askQuestion);
     expect(askQuestion).toHaveBeenCalledTimes(1);
   });
 
   test("adds to the first as another check", async () => {
-    await fixture.importAndConfirm("second.png", SECOND_STUB, answerWith("Another check"));
+    await fixture.importAndConfirm("second.png", SECOND_STUB, createAnswerMock("Another check"));
     expect(await fixture.sumCounted("paidGross")).toBe(87_000);
   });
 
   test("replaces the whole first stub, including lines that it lacks", async () => {
-    await fixture.importAndConfirm("second.png", SECOND_STUB, answerWith("replaces"));
+    await fixture.importAndConfirm("second.png", SECOND_STUB, createAnswerMock("replaces"));
     expect([await fixture.sumCounted("paidGross"), await fixture.sumCounted("paidBonus")]).toEqual([
       42_000,
       null,
@@ -135,7 +135,7 @@ describe("a second stub", () => {
   });
 
   test("replaces only its counterpart when it is one typed figure", async () => {
-    await fixture.typeFigures({ paidGross: "455" }, { askQuestion: answerWith("replaces") });
+    await fixture.typeFigures({ paidGross: "455" }, { askQuestion: createAnswerMock("replaces") });
     expect([await fixture.sumCounted("paidGross"), await fixture.sumCounted("paidBonus")]).toEqual([
       45_500, 5000,
     ]);
@@ -146,7 +146,7 @@ test("a stub typed twice is asked about", async () => {
   await fixture.typeFigures({ paidGross: "400", paidHourly: "400" });
   await fixture.typeFigures(
     { paidGross: "410", paidHourly: "410" },
-    { askQuestion: answerWith("replaces") },
+    { askQuestion: createAnswerMock("replaces") },
   );
   expect(await fixture.sumCounted("paidGross")).toBe(41_000);
 });
@@ -155,9 +155,9 @@ test("a third stub is asked about once, and replaces only the check that she nam
   await fixture.typeFigures({ paidGross: "400", paidHours: "40" });
   await fixture.typeFigures(
     { paidGross: "220", paidBonus: "220" },
-    { askQuestion: answerWith("Another check") },
+    { askQuestion: createAnswerMock("Another check") },
   );
-  const askQuestion = answerWith("the one with $400.00 of gross pay");
+  const askQuestion = createAnswerMock("the one with $400.00 of gross pay");
   await fixture.typeFigures({ paidGross: "500", paidHours: "40" }, { askQuestion });
   expect([askQuestion.mock.calls.length, await fixture.sumCounted("paidGross")]).toEqual([
     1, 72_000,
@@ -177,7 +177,7 @@ describe("a figure copied from the stub", () => {
   test("follows a corrected stub", async () => {
     await fixture.typeFigures(
       { paidGross: "410", paidTips: "10" },
-      { askQuestion: answerWith("replaces") },
+      { askQuestion: createAnswerMock("replaces") },
     );
     expect(await fixture.sumCounted("tipsCard")).toBe(1000);
   });
@@ -185,7 +185,7 @@ describe("a figure copied from the stub", () => {
   test("is removed when the stub no longer has it", async () => {
     await fixture.typeFigures(
       { paidGross: "400", paidHourly: "400" },
-      { askQuestion: answerWith("replaces") },
+      { askQuestion: createAnswerMock("replaces") },
     );
     expect(await fixture.sumCounted("tipsCard")).toBeNull();
   });

@@ -1,3 +1,4 @@
+import * as XLSX from "@e965/xlsx";
 import {
   createSalesExport,
   createStubPdf,
@@ -59,6 +60,16 @@ test.describe("importing into a period", () => {
       await expect(app.getGroup("Gross pay")).toContainText("$2,266.85");
     });
   }
+
+  test("an XLSX workbook leads to Review", async ({ app }) => {
+    const sheet = XLSX.utils.aoa_to_sheet([
+      ["Date", "Service Sales"],
+      ["2026-11-03", 1234.5],
+    ]);
+    const buffer = XLSX.write(XLSX.utils.book_new(sheet), { type: "buffer" });
+    await app.pickDocument({ name: "sales.xlsx", mimeType: "application/octet-stream", buffer });
+    await expect(app.getGroup("Service sales")).toContainText("$1,234.50");
+  });
 
   test("a denied camera shows an explanation, the settings link and manual entry", async ({
     app,

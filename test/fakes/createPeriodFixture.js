@@ -15,7 +15,7 @@ import { TWO_WEEKS } from "./payRecords";
 export const PERIOD_FORM = toPeriodForm({ ...TWO_WEEKS, payDate: "2027-01-22" });
 
 // An askQuestion() that picks the choice whose label contains `labelText`.
-export function answerWith(labelText) {
+export function createAnswerMock(labelText) {
   return jest.fn(
     async ({ choices }) => choices.find(({ label }) => label.includes(labelText)).value,
   );

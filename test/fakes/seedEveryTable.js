@@ -17,7 +17,7 @@ const FIRST_START_DATE = "2026-01-04";
 const GROSS_BOX = { x: 0.62, y: 0.41, w: 0.12, h: 0.02 };
 const NAME_BOX = { x: 0.08, y: 0.11, w: 0.3, h: 0.02 };
 
-export function createSeedId(label) {
+function createSeedId(label) {
   const digest = createHash("sha256").update(label).digest("hex");
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 }

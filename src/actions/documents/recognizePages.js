@@ -1,6 +1,6 @@
 import { checkPdfPageCount } from "../../core/reading/importLimits";
 import { convertToPageFractions, MAX_PAGE_SIDE_PIXELS } from "../../core/reading/pageGeometry";
-import { raceWithSignal, throwIfCancelled, withUserMessage } from "../../helpers/errors";
+import { raceWithSignal, throwIfCancelled, attachUserMessage } from "../../helpers/errors";
 import { storeSourceFile } from "./sourceFiles";
 
 const UNREADABLE_PDF =
@@ -14,7 +14,7 @@ async function storeAndRecognize(services, image, job) {
   throwIfCancelled(job.signal);
   const filePath = await storeSourceFile(services, image.uri, "jpg");
   job.storedPaths.push(filePath);
-  const recognition = withUserMessage(
+  const recognition = attachUserMessage(
     services.ocr.recognize(await services.files.getUri(filePath)),
     RECOGNITION_FAILED,
   );
@@ -31,7 +31,7 @@ async function storeAndRecognize(services, image, job) {
 
 export async function recognizeImage(services, { path, rotationDegrees = 0 }, job) {
   const uri = await services.files.getUri(path);
-  const image = await withUserMessage(
+  const image = await attachUserMessage(
     services.imageNormalizer.normalizeImage(uri, {
       maxSidePixels: MAX_PAGE_SIDE_PIXELS,
       rotationDegrees,
@@ -42,7 +42,7 @@ export async function recognizeImage(services, { path, rotationDegrees = 0 }, jo
 }
 
 export async function recognizePdf(services, { path }, job) {
-  const pdf = await withUserMessage(
+  const pdf = await attachUserMessage(
     services.pdfRenderer.openDocument(await services.files.getUri(path)),
     UNREADABLE_PDF,
   );
@@ -51,7 +51,7 @@ export async function recognizePdf(services, { path }, job) {
     const pages = [];
     for (let pageIndex = 0; pageIndex < pdf.pageCount; pageIndex += 1) {
       job.onProgress?.({ pageNumber: pageIndex + 1, pageCount: pdf.pageCount });
-      const image = await withUserMessage(pdf.renderPage(pageIndex), UNREADABLE_PDF);
+      const image = await attachUserMessage(pdf.renderPage(pageIndex), UNREADABLE_PDF);
       pages.push(await storeAndRecognize(services, image, job));
     }
     return pages;

@@ -11,7 +11,7 @@ export async function storeSourceFile({ files, crypto }, uri, extension) {
   return path;
 }
 
-export function loadPages({ database }, sourceId) {
+function loadPages({ database }, sourceId) {
   return database.read((connection) => sourcesApi.listPages(connection, sourceId));
 }
 

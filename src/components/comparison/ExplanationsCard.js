@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useEffect, useState } from "react";
 import { explainDifferences } from "../../core/pay/explanations/explainDifferences";
 import { formatSentence } from "../../core/pay/formatSentence";
 import { groupBy } from "../../helpers/collections";
@@ -10,13 +10,20 @@ import Heading from "../Heading";
 import IconChip from "../IconChip";
 import Row from "../Row";
 
+const EXPLANATION_DELAY_MS = 50;
+
 export default function ExplanationsCard({ records }) {
-  // Explaining reruns the calculation many times, so the answer is drawn first.
-  const deferredRecords = useDeferredValue(records, null);
-  const explanations = useMemo(
-    () => (deferredRecords ? explainDifferences(deferredRecords) : []),
-    [deferredRecords],
-  );
+  const [explanations, setExplanations] = useState([]);
+
+  // Explaining reruns the calculation many times, so it waits until the answer is drawn.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setExplanations(explainDifferences(records)),
+      EXPLANATION_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [records]);
+
   if (explanations.length === 0) return null;
 
   const { lines, total } = records.comparison;

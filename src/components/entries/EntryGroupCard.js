@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Button from "../Button";
 import Card from "../Card";
@@ -6,7 +7,7 @@ import Heading from "../Heading";
 import Row from "../Row";
 import EntryRow from "./EntryRow";
 
-export default function EntryGroupCard({ group: { title, entries }, sources, onOpenSheet }) {
+function EntryGroupCard({ group: { title, entries }, sources, onOpenSheet }) {
   const typedEntries = entries.filter(
     ({ sourceId, copiedFromStub }) => sourceId === null && !copiedFromStub,
   );
@@ -41,6 +42,15 @@ export default function EntryGroupCard({ group: { title, entries }, sources, onO
     </Card>
   );
 }
+
+// Each reload creates new objects, so the props are compared by value. `onOpenSheet` is stable.
+const serializeProps = ({ group, sources }) =>
+  JSON.stringify([group, sources.map(({ docType }) => docType)]);
+
+export default memo(
+  EntryGroupCard,
+  (previous, next) => serializeProps(previous) === serializeProps(next),
+);
 
 const styles = StyleSheet.create({
   editButton: { marginTop: -12, marginBottom: -6, marginRight: -10 },

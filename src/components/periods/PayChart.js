@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { TEXT_STYLES } from "../../assets/theme/typography";
 import useTheme from "../../assets/theme/useTheme";
@@ -15,22 +15,30 @@ const MAX_GROUP_WIDTH = 70;
 const DATE_LABEL_WIDTH = 44;
 const SECTION_COUNT = 3;
 const AXIS_STEP_CENTS = 10_000;
+const CENTS_PER_THOUSAND_DOLLARS = 100_000;
 const SERIES = [
   { label: "Expected", field: "expected", color: "inputBorder" },
   { label: "Recorded", field: "recorded", color: "primaryText" },
 ];
 
+function formatAxisCents(cents) {
+  return cents < CENTS_PER_THOUSAND_DOLLARS
+    ? formatCompactCents(cents)
+    : `$${cents / CENTS_PER_THOUSAND_DOLLARS}k`;
+}
+
 // `rows` are ordered newest first.
 export default function PayChart({ rows }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const axisWidth = Y_AXIS_WIDTH * useWindowDimensions().fontScale;
   const chartedRows = rows
     .filter(({ figures }) => !figures.isPartial)
     .slice(0, MAX_CHARTED_PERIODS)
     .reverse();
   if (chartedRows.length === 0) return null;
 
-  const plotWidth = width - Y_AXIS_WIDTH;
+  const plotWidth = width - axisWidth;
   const groupWidth = Math.min(MAX_GROUP_WIDTH, plotWidth / chartedRows.length);
   const barWidth = groupWidth * 0.35;
   const groupGap = groupWidth - 2 * barWidth - 1;
@@ -82,13 +90,13 @@ export default function PayChart({ rows }) {
               rulesColor={colors.border}
               xAxisColor={colors.inputBorder}
               yAxisThickness={0}
-              yAxisLabelWidth={Y_AXIS_WIDTH}
+              yAxisLabelWidth={axisWidth}
               yAxisTextStyle={[TEXT_STYLES.caption, styles.axisText, { color: colors.textMuted }]}
-              formatYLabel={(label) => formatCompactCents(Math.round(Number(label)))}
+              formatYLabel={(label) => formatAxisCents(Math.round(Number(label)))}
             />
           )}
         </View>
-        <Row gap={0} style={styles.dateAxis}>
+        <Row gap={0} style={[styles.dateAxis, { left: axisWidth }]}>
           {chartedRows
             .filter((row, index) => index % labelInterval === 0)
             .map(({ period }) => (
@@ -110,5 +118,5 @@ const styles = StyleSheet.create({
   swatch: { width: 12, height: 12, borderRadius: 3 },
   chart: { height: 176, overflow: "hidden" },
   axisText: { fontSize: 11 },
-  dateAxis: { position: "absolute", left: Y_AXIS_WIDTH, bottom: 0 },
+  dateAxis: { position: "absolute", bottom: 0 },
 });

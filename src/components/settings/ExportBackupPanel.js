@@ -33,7 +33,7 @@ export default function ExportBackupPanel() {
   const [isDelivered, setIsDelivered] = useState(false);
   useGuardUnsavedInput(form.isDirty && !isDelivered);
 
-  const deliverWith = (sharingMethod) =>
+  const deliverFile = (sharingMethod) =>
     delivery.run(deliverBackup, { backupFile, sharingMethod }, () => setIsDelivered(true));
 
   if (submission.isPending)
@@ -58,13 +58,13 @@ export default function ExportBackupPanel() {
           <Button
             label="Save to files"
             icon="folder-open"
-            onPress={() => deliverWith("saveFile")}
+            onPress={() => deliverFile("saveFile")}
           />
           <Button
             label="Share"
             icon="share"
             variant="secondary"
-            onPress={() => deliverWith("shareFile")}
+            onPress={() => deliverFile("shareFile")}
           />
           <Banner tone="success" isAnnounced message={isDelivered && "Backup exported."} />
           <ActionError action={delivery} />

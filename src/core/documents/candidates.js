@@ -19,9 +19,9 @@ export function toCandidateForm(candidate) {
 
 // True when `candidate` totals or repeats a confirmed figure of `kind`, or is part of one.
 export function wouldCountTwice(candidate, kind, { candidates, entries }) {
-  const includes = (total, part) => total.details.totalOfIndexes?.includes(part.sortIndex);
+  const includesPart = (total, part) => total.details.totalOfIndexes?.includes(part.sortIndex);
   return candidates
-    .filter((other) => includes(candidate, other) || includes(other, candidate))
+    .filter((other) => includesPart(candidate, other) || includesPart(other, candidate))
     .some((other) =>
       entries.some((entry) => entry.candidateId === other.id && entry.kind === kind),
     );

@@ -31,14 +31,14 @@ export function isFromAnotherPeriod(source, period) {
     periodEnd === endDate && (periodStart ?? startDate) === startDate;
   if (source.docType === "payStub") return !matchesDates(period.startDate, period.endDate);
 
-  const liesWithin = (startDate, endDate) =>
+  const isWithinRange = (startDate, endDate) =>
     (periodStart ?? periodEnd) >= startDate && periodEnd <= endDate;
-  const liesWithinCommissionDates =
+  const isWithinCommissionDates =
     period.commissionStartDate !== null &&
-    liesWithin(period.commissionStartDate, period.commissionEndDate);
+    isWithinRange(period.commissionStartDate, period.commissionEndDate);
   return (
     !source.details.hasDatedRows &&
-    !liesWithin(period.startDate, period.endDate) &&
-    !liesWithinCommissionDates
+    !isWithinRange(period.startDate, period.endDate) &&
+    !isWithinCommissionDates
   );
 }

@@ -36,7 +36,7 @@ function getMaxValue(period, { kind, date, throughDate }) {
 }
 
 // `entry` needs kind, date and throughDate. Returns a ParseResult.
-export function parseEntryValue(
+function parseEntryValue(
   period,
   entry,
   text,

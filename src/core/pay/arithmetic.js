@@ -5,7 +5,7 @@ export const ZERO = new Fraction(0);
 // Percentages are typed with at most six decimal digits, so this scale is exact.
 const PERCENT_SCALE = 1_000_000;
 
-export function convertPercentToFraction(percent) {
+function convertPercentToFraction(percent) {
   return new Fraction(Math.round(percent * PERCENT_SCALE), 100 * PERCENT_SCALE);
 }
 

@@ -16,7 +16,7 @@ const FORMATTERS_BY_UNIT = {
   count: groupThousands,
 };
 
-export function formatFigure({ unit, value }) {
+function formatFigure({ unit, value }) {
   return FORMATTERS_BY_UNIT[unit](value);
 }
 

@@ -58,17 +58,17 @@ function buildRows(lines, comparison, mask) {
 // Only the terms behind the included lines.
 function describeUsedTerms(agreement, lines) {
   const lineIds = lines.flatMap((line) => line.id.split("+"));
-  const omits = (lineId) => !lineIds.includes(lineId);
+  const omitsLine = (lineId) => !lineIds.includes(lineId);
   const usedTerms = {
     ...agreement,
-    ...(omits("hourly") && { hourlyRateCents: 0, payBasis: "hourlyPlusCommission" }),
-    ...(omits("serviceCommission") && { tiers: [] }),
-    ...(omits("retailCommission") && { retailTiers: [], retailRatePct: 0 }),
-    ...(omits("serviceCommission") && omits("retailCommission") && { window: "period" }),
-    ...(omits("overtime") && { overtime: "none" }),
-    ...(omits("drawShortfall") && { drawMode: "none" }),
+    ...(omitsLine("hourly") && { hourlyRateCents: 0, payBasis: "hourlyPlusCommission" }),
+    ...(omitsLine("serviceCommission") && { tiers: [] }),
+    ...(omitsLine("retailCommission") && { retailTiers: [], retailRatePct: 0 }),
+    ...(omitsLine("serviceCommission") && omitsLine("retailCommission") && { window: "period" }),
+    ...(omitsLine("overtime") && { overtime: "none" }),
+    ...(omitsLine("drawShortfall") && { drawMode: "none" }),
   };
-  return describeTerms(usedTerms, { includesTips: !omits("tips") || !omits("cashTips") });
+  return describeTerms(usedTerms, { includesTips: !omitsLine("tips") || !omitsLine("cashTips") });
 }
 
 export function buildReportDocument(records, report) {

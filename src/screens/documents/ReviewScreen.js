@@ -71,7 +71,7 @@ export default function ReviewScreen({ navigation, route }) {
   const { source } = review;
   const question = findOpenQuestion(source.details);
   const SheetComponent = SHEETS_BY_TYPE[sheet?.type];
-  const rereadWith = (changes) => rereading.run(rereadSource, { ...ids, ...changes });
+  const rereadDocument = (changes) => rereading.run(rereadSource, { ...ids, ...changes });
 
   return (
     <Screen
@@ -89,7 +89,7 @@ export default function ReviewScreen({ navigation, route }) {
         )
       }
     >
-      {!question && <ReadingNotices review={review} onReread={() => rereadWith({})} />}
+      {!question && <ReadingNotices review={review} onReread={() => rereadDocument({})} />}
       {source.format === "pages" && (
         <ReviewPageCard
           review={review}
@@ -98,7 +98,7 @@ export default function ReviewScreen({ navigation, route }) {
       )}
       <SourceSettingsCard
         source={source}
-        onReread={rereadWith}
+        onReread={rereadDocument}
         onEditColumns={() => setSheet({ type: "columns" })}
       />
       {rereading.isPending && <ProgressCard label="Reading it again…" />}
@@ -109,7 +109,7 @@ export default function ReviewScreen({ navigation, route }) {
             label={question.message}
             hidesLabel
             choices={question.choices}
-            onChange={(value) => rereadWith({ options: { [question.option]: value } })}
+            onChange={(value) => rereadDocument({ options: { [question.option]: value } })}
           />
         </Card>
       ) : (

@@ -29,13 +29,13 @@ function getCurrentScheduleDates(scheduleId) {
 }
 
 function PeriodForm({ title, period, periods, agreements, navigation }) {
-  const withAgreement = (dates) => ({
+  const addAgreementId = (dates) => ({
     ...dates,
     agreementId: getAgreementIdInEffect(agreements, dates.startDate),
   });
   const getNewDates = () =>
     periods.length > 0 ? getFollowingDates(periods[0]) : getCurrentScheduleDates("twoWeekly");
-  const form = useEditForm(() => toPeriodForm(period ?? withAgreement(getNewDates())));
+  const form = useEditForm(() => toPeriodForm(period ?? addAgreementId(getNewDates())));
   const { values, updateValues, submission } = form;
   const markSaved = useGuardUnsavedInput(form.isDirty);
 
@@ -44,7 +44,7 @@ function PeriodForm({ title, period, periods, agreements, navigation }) {
     PAY_SCHEDULES[values.scheduleId]?.getEndDate(values.startDate) === values.endDate;
   function changeStartDate(startDate) {
     updateValues(
-      withAgreement(
+      addAgreementId(
         followsSchedule ? getScheduleDates(values.scheduleId, startDate) : { startDate },
       ),
     );
@@ -83,7 +83,7 @@ function PeriodForm({ title, period, periods, agreements, navigation }) {
             choices={SCHEDULE_CHOICES}
             value={followsSchedule ? values.scheduleId : null}
             onChange={(scheduleId) =>
-              updateValues(withAgreement(getCurrentScheduleDates(scheduleId)))
+              updateValues(addAgreementId(getCurrentScheduleDates(scheduleId)))
             }
           />
         )}

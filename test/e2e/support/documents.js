@@ -16,7 +16,7 @@ for (const weight of ["400Regular", "700Bold"]) {
   );
 }
 
-export const SAMPLE_PERIOD = createSamplePeriod(0, PERIOD.endDate);
+const SAMPLE_PERIOD = createSamplePeriod(0, PERIOD.endDate);
 
 // A JPEG APP1 segment whose only tag is Orientation = 6: rotate 90° clockwise to display.
 const EXIF_ROTATE_90 = Buffer.from(

@@ -121,7 +121,7 @@ function listHoursVariants({ entries }) {
   const hourEntries = filterByKind(entries, "hours");
   if (hourEntries.length === 0) return [];
   const otherEntries = entries.filter((entry) => entry.kind !== "hours");
-  const withHours = (replacements) => ({ entries: [...otherEntries, ...replacements] });
+  const replaceHours = (replacements) => ({ entries: [...otherEntries, ...replacements] });
 
   const totalHours = sumEntryValues(hourEntries);
   const [firstEntry, ...laterEntries] = hourEntries;
@@ -134,19 +134,19 @@ function listHoursVariants({ entries }) {
     {
       id: "roundTotalHours",
       phrase: ["the calculation with the total hours rounded to two decimals"],
-      changes: withHours([adjustedFirstEntry, ...laterEntries]),
+      changes: replaceHours([adjustedFirstEntry, ...laterEntries]),
     },
     laterEntries.length > 0 && {
       id: "roundEntryHours",
       phrase: ["the calculation with each entry's hours rounded to two decimals"],
-      changes: withHours(
+      changes: replaceHours(
         hourEntries.map((entry) => replaceValue(entry, roundToHundredths(entry.quantity))),
       ),
     },
     stubHours !== null && {
       id: "stubHours",
       phrase: ["the calculation with the stub's ", toHoursFigure(stubHours), " hours"],
-      changes: withHours([{ ...ENTRY_DEFAULTS, kind: "hours", quantity: stubHours }]),
+      changes: replaceHours([{ ...ENTRY_DEFAULTS, kind: "hours", quantity: stubHours }]),
     },
   ].filter(Boolean);
 }

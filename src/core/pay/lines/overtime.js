@@ -53,7 +53,6 @@ function createHoursStep(workweek) {
       ? [" after ", toHoursFigure(workweek.priorHours), " earlier that week"]
       : [];
   return [
-    `${formatWindow(workweek)}: `,
     toHoursFigure(workweek.hours),
     " hours",
     ...priorSegments,
@@ -122,7 +121,11 @@ function calculateByPeriod({ period }, workweeks, straightTimeLines) {
     sumHours(workweeks.map(({ hours }) => hours)),
     sumHours(workweeks.map(({ overtimeHours }) => overtimeHours)),
   );
-  return [{ range: period, amount, steps: [...workweeks.map(createHoursStep), ...steps] }];
+  const weekSteps = workweeks.map((workweek) => [
+    `${formatWindow(workweek)}: `,
+    ...createHoursStep(workweek),
+  ]);
+  return [{ range: period, amount, steps: [...weekSteps, ...steps] }];
 }
 
 function calculateResults(context, straightTimeLines) {
