@@ -1,19 +1,25 @@
 const MINUS_SIGN = "−";
-const UNSIGNED_AMOUNT_PATTERN = /^(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d{0,2}))?$/;
-const NEGATIVE_AMOUNT_PATTERN = /^(?:\((.+)\)|[-−](.+)|(.+)[-−])$/;
+const UNSIGNED_AMOUNT_PATTERN = /^\$? ?(?=\.?\d)((?:\d{1,3}(?:,\d{3})+|\d*)(?:\.\d{0,2})?)$/;
+const NEGATIVE_AMOUNT_PATTERN = /^\$? ?(?:\((.+)\)|[-−](.+)|(.+)[-−])$/;
+// Below this, a float holds every two-decimal amount closely enough to round back to it.
+const MAX_EXACT_CENTS = 1e15;
+
+function parseUnsignedCents(text) {
+  const match = UNSIGNED_AMOUNT_PATTERN.exec(text.trim());
+  if (!match) return null;
+  const cents = Math.round(Number(match[1].replaceAll(",", "")) * 100);
+  return cents < MAX_EXACT_CENTS ? cents : null;
+}
+
+function parseNegativeCents(text) {
+  const match = NEGATIVE_AMOUNT_PATTERN.exec(text.trim());
+  const cents = match && parseUnsignedCents(match.slice(1).find(Boolean));
+  return cents ? -cents : cents;
+}
 
 // Amounts are dollars first: "45" is 4500 cents. Returns null when `text` is not an amount.
 export function parseCents(text) {
-  const signedText = text.replace("$", "").trim();
-  const negativeMatch = NEGATIVE_AMOUNT_PATTERN.exec(signedText);
-  const unsignedText = negativeMatch ? negativeMatch.slice(1).find(Boolean).trim() : signedText;
-  const match = UNSIGNED_AMOUNT_PATTERN.exec(unsignedText);
-  if (!match || !/\d/.test(unsignedText)) return null;
-
-  const [, dollarDigits, centDigits = ""] = match;
-  const cents = Number(dollarDigits.replaceAll(",", "") + centDigits.padEnd(2, "0"));
-  if (!Number.isSafeInteger(cents)) return null;
-  return negativeMatch && cents !== 0 ? -cents : cents;
+  return parseUnsignedCents(text) ?? parseNegativeCents(text);
 }
 
 export function groupThousands(integer) {
