@@ -23,6 +23,8 @@ const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/phone/**/*.test.js"],
   resolver: "react-native-worklets/jest/resolver.js",
+  // Metro bundles this package's source. Its CommonJS build does not work under Reanimated.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   transform: {
     "\\.m?[jt]sx?$": [

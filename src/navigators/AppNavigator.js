@@ -24,6 +24,9 @@ import SettingsScreen from "../screens/settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator();
 
+// The back swipe starts only at the edge, so that dragging on a page never closes its screen.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS = {
   Onboarding: OnboardingScreen,
   History: HistoryScreen,
@@ -65,7 +68,7 @@ export default function AppNavigator({ isOnboarded }) {
     >
       <Stack.Navigator
         initialRouteName={isOnboarded ? "History" : "Onboarding"}
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}
       >
         {Object.entries(SCREENS).map(([name, component]) => (

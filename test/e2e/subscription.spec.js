@@ -106,7 +106,7 @@ test.describe("a slow purchase", () => {
     await expect(getLockedCompare(app)).toBeVisible();
   });
 
-  test("is honoured when it completes after Cancel", async ({ app, page }) => {
+  test("is honored when it completes after Cancel", async ({ app, page }) => {
     await app.pressButton("Cancel");
     await app.returnToHistory();
     await page.clock.runFor(MINUTE_MS);

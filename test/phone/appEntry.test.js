@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { getActiveSubscriptions } from "expo-iap";
 import { openDatabaseAsync } from "expo-sqlite";
-import { AppRegistry } from "react-native";
+import { AppRegistry, DeviceEventEmitter, Platform } from "react-native";
 import { createSqlConnection } from "../fakes/createSqlConnection";
 import { createNativeError } from "./support/createNativeError";
 import { createSubscription, resetStore } from "./support/store";
@@ -12,6 +12,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-iap");
 jest.mock("expo-mlkit-ocr", () => ({}));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
@@ -23,6 +24,7 @@ jest.mock(
 
 // With a cold cache, importing the entry point transforms the whole app.
 jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 20_000 });
 
 const EMPTY_HISTORY_TITLE = "Add your first pay period";
 const BANNER_NAME = /^Chairtally Pro, /;
@@ -95,4 +97,37 @@ test("a subscriber sees no banner when the store later becomes unreachable", asy
   getActiveSubscriptions.mockRejectedValue(createNativeError("network-error"));
   await relaunchApp();
   expect(screen.queryByLabelText(BANNER_NAME, { includeHiddenElements: true })).toBeNull();
+});
+
+// Android's back key, or the event that iOS sends after it holds back a swipe.
+function sendSystemBack() {
+  if (Platform.OS === "android") {
+    act(() => DeviceEventEmitter.emit("hardwareBackPress", { timeStamp: 0 }));
+    return;
+  }
+  const [guardedScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+  fireEvent(guardedScreen, "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
+}
+
+async function fillHourlyAgreement() {
+  await completeOnboarding();
+  await pressButton("Agreement");
+  fireEvent.press(await screen.findByRole("radio", { name: "Hourly only" }));
+  fireEvent.changeText(screen.getByLabelText("Hourly rate"), "15.5");
+  fireEvent.press(screen.getByRole("radio", { name: "No, I get them separately" }));
+}
+
+test("the system's back action asks before leaving a half-filled form", async () => {
+  await fillHourlyAgreement();
+  sendSystemBack();
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("a day logged on the native sheet gives expected pay", async () => {
+  await fillHourlyAgreement();
+  for (const buttonName of ["Save terms", "Create", "Save period", "Log a day"])
+    await pressButton(buttonName);
+  fireEvent.changeText(await screen.findByLabelText("Hours"), "7:20");
+  await pressButton("Save day");
+  expect(await screen.findByText("$113.67")).toBeOnTheScreen();
 });

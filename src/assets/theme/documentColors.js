@@ -1,4 +1,4 @@
-// Colours drawn on a document or a printed page, which do not follow the theme.
+// Colors drawn on a document or a printed page, which do not follow the theme.
 export const DOCUMENT_COLORS = {
   paper: "#FFFFFF",
   redaction: "#000000",

@@ -5,7 +5,7 @@ export function getDifferenceColor(difference) {
   return difference < 0 ? "dangerText" : "infoText";
 }
 
-// `texts` is the result of formatLineFigures(); `difference` only sets the colour.
+// `texts` is the result of formatLineFigures(); `difference` only sets the color.
 export default function LineFigures({ texts, difference }) {
   const cells = [
     { label: "Expected", text: texts.expected },

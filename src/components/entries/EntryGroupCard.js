@@ -53,5 +53,5 @@ export default memo(
 );
 
 const styles = StyleSheet.create({
-  editButton: { marginTop: -12, marginBottom: -6, marginRight: -10 },
+  editButton: { marginVertical: -9, marginRight: -10 },
 });

@@ -1,6 +1,6 @@
 import { clampNumber } from "../../helpers/numbers";
 
-/** @typedef {{zoom: number, centerX: number, centerY: number}} Viewport The centre is in page fractions. */
+/** @typedef {{zoom: number, centerX: number, centerY: number}} Viewport The center is in page fractions. */
 
 export const MAX_ZOOM = 6;
 export const WHOLE_PAGE_VIEWPORT = { zoom: 1, centerX: 0.5, centerY: 0.5 };

@@ -53,10 +53,12 @@ function findDelimiter(text) {
 }
 
 function parseDelimitedText(bytes) {
-  const text = legacyHookDecode(bytes, "utf-8").replace(/\r\n?/g, "\n");
+  // The CR of a CRLF is trimmed with its cell, which saves copying the whole text.
+  const text = legacyHookDecode(bytes, "utf-8").replace(/\r(?!\n)/g, "\n");
   if (text.includes("\0")) throw createDamagedFileError();
   const { data: rows, errors } = Papa.parse(text, {
     delimiter: findDelimiter(text),
+    newline: "\n",
     delimitersToGuess: ["\t", ";"],
     preview: MAX_PARSED_ROWS,
   });

@@ -35,7 +35,7 @@ function findRedactionIndex({ redactions }, { page, point }) {
   );
 }
 
-// The corner opposite the grabbed one. A press nearer to the centre of a small box moves it.
+// The corner opposite the grabbed one. A press nearer to the center of a small box moves it.
 function findResizeAnchor(bbox, { point, tolerance }) {
   const getDistance = ({ x, y }) =>
     Math.hypot((x - point.x) / tolerance.x, (y - point.y) / tolerance.y);

@@ -9,7 +9,7 @@ import {
 const PAGE = { width: 1000, height: 2000 };
 const FRAME = { width: 400, height: 400 };
 
-test("the whole page fits and is centred at zoom 1", () => {
+test("the whole page fits and is centered at zoom 1", () => {
   expect(getPageRectangle(WHOLE_PAGE_VIEWPORT, PAGE, FRAME)).toEqual({
     left: 100,
     top: 0,

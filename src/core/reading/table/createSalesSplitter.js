@@ -2,11 +2,18 @@ import { memoize } from "../values/memoize";
 import { findSaleTypeRule } from "../vocabulary/reportValues";
 import { findColumn, getCellText } from "./assignColumnRoles";
 
-const listChoices = (names, isRetail) =>
-  [...names]
-    .filter(Boolean)
-    .sort()
-    .map((name) => ({ name, isRetail: isRetail(name) }));
+// Classifies each distinct category or item once, and remembers them as her retail choices.
+function createNameClassifier(isRetailName) {
+  const choices = [];
+  const classifyName = memoize((name) => {
+    const typeRule = findSaleTypeRule(name);
+    const isRetail = isRetailName(name, typeRule);
+    if (name) choices.push({ name, isRetail });
+    return { typeRule, isRetail };
+  });
+  const listChoices = () => choices.sort((first, second) => (first.name < second.name ? -1 : 1));
+  return { classifyName, listChoices };
+}
 
 const NAME_HEADER_PATTERN = /^(service|product)(?=[ _]?(name)?$)/i;
 
@@ -27,43 +34,35 @@ export function createSalesSplitter(columns, { options, namesBothSaleTypes: hasT
   const categoryColumn = findColumn(columns, "category");
   const itemColumn = findColumn(columns, "item");
   const hasRetailColumn = Boolean(findColumn(columns, "retailSales"));
-  const findTypeRule = memoize(findSaleTypeRule);
-  const retailItems = new Set(options.retailItems);
-  const isRetailItem = (item) => retailItems.has(item);
-  const isRetailCategory = memoize(
-    (category) =>
-      options.retailCategories?.includes(category) ??
-      findTypeRule(category)?.kind === "retailSales",
+  const categories = createNameClassifier(
+    (name, typeRule) =>
+      options.retailCategories?.includes(name) ?? typeRule?.kind === "retailSales",
   );
-  const categories = new Set();
-  const items = new Set();
+  const items = createNameClassifier((name) => options.retailItems?.includes(name) ?? false);
   let isSalesUndivided = false;
 
   // Returns null for a row that is neither a service nor retail, such as a gift card.
   function getSaleKind(row) {
     if (hasRetailColumn) return "serviceSales";
-    const category = getCellText(row, categoryColumn);
-    const item = getCellText(row, itemColumn);
-    const itemRule = findTypeRule(item);
+    const category = categories.classifyName(getCellText(row, categoryColumn));
+    const item = items.classifyName(getCellText(row, itemColumn));
     const typeRule =
-      findTypeRule(category) ??
+      category.typeRule ??
       typedColumns.find((column) => getCellText(row, column))?.typeRule ??
       row.heading.saleTypeRule ??
-      (itemRule?.kind ? itemRule : null);
-    categories.add(category);
-    items.add(item);
+      (item.typeRule?.kind ? item.typeRule : null);
     if (!typeRule) isSalesUndivided = true;
 
-    if (isRetailCategory(category) || isRetailItem(item)) return "retailSales";
-    const isUnmarkedRetail = findTypeRule(category)?.kind === "retailSales";
+    if (category.isRetail || item.isRetail) return "retailSales";
+    const isUnmarkedRetail = category.typeRule?.kind === "retailSales";
     return !typeRule || isUnmarkedRetail ? "serviceSales" : typeRule.kind;
   }
 
   // Describes the rows that getSaleKind has received.
   function describeSplit() {
     const retailChoices = {
-      categories: isSalesUndivided ? listChoices(categories, isRetailCategory) : [],
-      items: isSalesUndivided ? listChoices(items, isRetailItem) : [],
+      categories: isSalesUndivided ? categories.listChoices() : [],
+      items: isSalesUndivided ? items.listChoices() : [],
     };
     return { isSalesUndivided, retailChoices };
   }

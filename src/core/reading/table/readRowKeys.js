@@ -75,7 +75,8 @@ export function readRowDates(rows, columns, request) {
     (filledTexts) => filledTexts.every((text, index) => text !== filledTexts[index - 1]),
   );
   const { dateOrder, dates, questions } = chooseDateOrder(removeDuplicates(texts), request);
-  return { texts, dates: texts.map((text) => dates.get(text)), dateOrder, questions };
+  const sortedDates = [...dates.values()].filter(Boolean).sort();
+  return { texts, dates: texts.map((text) => dates.get(text)), sortedDates, dateOrder, questions };
 }
 
 function createNameKey(name) {

@@ -26,7 +26,11 @@ function selectRecords(detailRows, columns, request) {
   const rowStaff = readRowStaff(detailRows, columns);
   const staffNames = removeDuplicates(rowStaff).filter(Boolean);
   const staffName = findChosenStaffName(staffNames, request.options);
-  const { texts, dates, dateOrder, questions } = readRowDates(detailRows, columns, request);
+  const { texts, dates, sortedDates, dateOrder, questions } = readRowDates(
+    detailRows,
+    columns,
+    request,
+  );
   const dateColumn = findColumn(columns, "date") ?? { header: "Date" };
 
   const records = [];
@@ -43,7 +47,6 @@ function selectRecords(detailRows, columns, request) {
       records.push({ row, date: dates[index] });
     }
   });
-  const sortedDates = removeDuplicates(dates).filter(Boolean).sort();
   const selection = { staffNames, staffName, sortedDates, dateOrder };
   return { records, unreadableCells, excludedCounts, questions, selection };
 }

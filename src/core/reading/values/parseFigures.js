@@ -3,7 +3,6 @@ import { parseCents } from "../../../helpers/money";
 import { parseCount } from "../../../helpers/numbers";
 
 const BLANK_PATTERN = /^\$?\s*[-–—]*$/;
-const PLAIN_MONEY_PATTERN = /^\$?\d+\.\d\d$/;
 const EXPONENT_PATTERN = /^-?\d(\.\d+)?e[-+]\d+$/i;
 const SUBCENT_PATTERN = /(\.\d\d)(\d+)/;
 const WORDED_DURATION_PATTERN =
@@ -46,8 +45,8 @@ const PARSERS_BY_UNIT = {
 
 // Returns cents for the "money" unit, a quantity for the others, and null for unparsable `text`.
 export function parseCellValue(text, unit, decimalSeparator = ".") {
-  if (unit === "money" && decimalSeparator === "." && PLAIN_MONEY_PATTERN.test(text))
-    return parseCents(text);
+  const plainCents = unit === "money" && decimalSeparator === "." ? parseCents(text) : null;
+  if (plainCents !== null) return plainCents;
   const ungroupedText = text
     .normalize("NFKC")
     .replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, "")
