@@ -10,7 +10,7 @@ export function createSheet(random, { width = 1400, isDark = false, size } = {})
   const hasRules = random.nextBoolean();
   const sheet = { width, isDark, rowHeight, texts: [], bands: [], y: 70 };
 
-  function placeText(text, x, y, style) {
+  function positionText(text, x, y, style) {
     String(text ?? "")
       .split("\n")
       .forEach((line, index) => {
@@ -32,7 +32,7 @@ export function createSheet(random, { width = 1400, isDark = false, size } = {})
   };
 
   sheet.addText = (text, { x = 60, scale = 1, ...style } = {}) => {
-    placeText(text, x, sheet.y, { size: fontSize * scale, isBold: scale > 1, ...style });
+    positionText(text, x, sheet.y, { size: fontSize * scale, isBold: scale > 1, ...style });
     sheet.addGap(scale);
   };
 
@@ -62,7 +62,7 @@ export function createSheet(random, { width = 1400, isDark = false, size } = {})
           cellAlign
         ];
         const y = sheet.y + (extraHeight - getExtraHeight(text)) * wrappedRowAlignment;
-        placeText(text, left + offset, y, {
+        positionText(text, left + offset, y, {
           align: cellAlign,
           isBold: isHeader,
           maxWidth: widths[index] - 24,
@@ -89,8 +89,8 @@ export function createSheet(random, { width = 1400, isDark = false, size } = {})
     tiles.forEach(([label, value], index) => {
       const x = 60 + tileWidth * (index + (align === "center" ? 0.5 : 0));
       const [labelY, valueY] = isLabelBelow ? [fontSize * 1.8, 0] : [0, fontSize * 1.8];
-      placeText(label, x, sheet.y + labelY, { align });
-      placeText(value, x, sheet.y + valueY, { align, size: fontSize * 1.5, isBold: true });
+      positionText(label, x, sheet.y + labelY, { align });
+      positionText(value, x, sheet.y + valueY, { align, size: fontSize * 1.5, isBold: true });
     });
     sheet.y += fontSize * 5.5;
   };

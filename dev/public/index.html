@@ -47,7 +47,8 @@
             0 0 0 9px #26242b,
             0 24px 60px #0005;
         }
-        body > div > div {
+        #root > div,
+        [aria-modal] > div {
           border-radius: 32px;
           overflow: clip;
         }

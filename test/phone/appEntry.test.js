@@ -124,6 +124,8 @@ test("the system's back action asks before leaving a half-filled form", async ()
 });
 
 test("a day logged on the native sheet gives expected pay", async () => {
+  // The sheet warns that the mocked ScrollView has no native handle.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   await fillHourlyAgreement();
   for (const buttonName of ["Save terms", "Create", "Save period", "Log a day"])
     await pressButton(buttonName);
