@@ -1,6 +1,7 @@
 import { PaddleOcrService } from "ppu-paddle-ocr/web";
 import { estimateTilt } from "../../src/core/reading/layout/straightenBoxes";
-import { mergeBoundingBoxes, rotatePoint } from "../../src/core/reading/pageGeometry";
+import { mergeBoxes } from "../../src/core/documents/boundingBoxes";
+import { rotatePoint } from "../../src/core/reading/pageGeometry";
 
 const MAX_UNCORRECTED_TILT_RADIANS = Math.PI / 180;
 
@@ -11,7 +12,7 @@ function rotateBoundingBox({ x, y, w, h }, radians, source, target) {
       rotatePoint({ x: cornerX - source.width / 2, y: cornerY - source.height / 2 }, radians),
     ),
   );
-  const bounds = mergeBoundingBoxes(corners.map((corner) => ({ ...corner, w: 0, h: 0 })));
+  const bounds = mergeBoxes(corners.map((corner) => ({ ...corner, w: 0, h: 0 })));
   return { ...bounds, x: bounds.x + target.width / 2, y: bounds.y + target.height / 2 };
 }
 

@@ -2,10 +2,10 @@ import { useState } from "react";
 import useRunAction from "./useRunAction";
 
 // Form state together with the action that submits it. A failed submit keeps the values.
-export default function useEditForm(initialValues, fallbackMessage) {
+export default function useEditForm(initialValues) {
   const [pristineValues] = useState(initialValues);
   const [values, setValues] = useState(pristineValues);
-  const submission = useRunAction(fallbackMessage);
+  const submission = useRunAction();
 
   function updateValues(changes) {
     setValues((currentValues) => ({ ...currentValues, ...changes }));

@@ -18,13 +18,11 @@ export function padBox({ x, y, w, h }, paddingX, paddingY) {
 }
 
 export function mergeBoxes(boxes) {
-  return createBoxBetween(
-    { x: Math.min(...boxes.map(({ x }) => x)), y: Math.min(...boxes.map(({ y }) => y)) },
-    {
-      x: Math.max(...boxes.map(({ x, w }) => x + w)),
-      y: Math.max(...boxes.map(({ y, h }) => y + h)),
-    },
-  );
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const w = Math.max(...boxes.map((box) => box.x + box.w)) - x;
+  const h = Math.max(...boxes.map((box) => box.y + box.h)) - y;
+  return { x, y, w, h };
 }
 
 export function moveBox({ x, y, w, h }, offset) {

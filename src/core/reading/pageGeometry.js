@@ -12,14 +12,6 @@ export function convertToPageFractions(boxes, { width, height }) {
   });
 }
 
-export function mergeBoundingBoxes(bboxes) {
-  const x = Math.min(...bboxes.map((bbox) => bbox.x));
-  const y = Math.min(...bboxes.map((bbox) => bbox.y));
-  const w = Math.max(...bboxes.map((bbox) => bbox.x + bbox.w)) - x;
-  const h = Math.max(...bboxes.map((bbox) => bbox.y + bbox.h)) - y;
-  return { x, y, w, h };
-}
-
 export function rotatePoint({ x, y }, radians) {
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);

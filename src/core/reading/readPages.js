@@ -2,7 +2,7 @@ import { createCandidate, createReading } from "./createReading";
 import { buildLabelledRows, createCaptionFinder, isAmountLike } from "./layout/buildLabelledRows";
 import { buildLines } from "./layout/buildLines";
 import { readPageDates } from "./layout/readPageDates";
-import { mergeBoundingBoxes } from "./pageGeometry";
+import { mergeBoxes } from "../documents/boundingBoxes";
 import { readReport } from "./report/readReport";
 import { readStubs } from "./stub/readStubs";
 import { parseFigureText } from "./values/parseFigures";
@@ -47,7 +47,7 @@ function convertToCandidate(finding, findings) {
     bbox: cell.bbox,
     pageNumber: cell.pageNumber,
     details: {
-      rowBbox: mergeBoundingBoxes([cell, ...contextCells].map(({ bbox }) => bbox)),
+      rowBbox: mergeBoxes([cell, ...contextCells].map(({ bbox }) => bbox)),
       commissionType: finding.commissionType ?? null,
       date: finding.date ?? null,
       check: isSuggested ? finding.check : null,

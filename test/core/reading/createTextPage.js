@@ -1,8 +1,5 @@
-import {
-  convertToPageFractions,
-  mergeBoundingBoxes,
-  rotatePoint,
-} from "../../../src/core/reading/pageGeometry";
+import { mergeBoxes } from "../../../src/core/documents/boundingBoxes";
+import { convertToPageFractions, rotatePoint } from "../../../src/core/reading/pageGeometry";
 
 const PAGE_SIZE = { width: 2000, height: 2000 };
 const MARGIN = 300;
@@ -15,9 +12,7 @@ function rotateBox({ x, y, w, h }, radians) {
   const corners = [x, x + w].flatMap((cornerX) =>
     [y, y + h].map((cornerY) => ({ x: cornerX, y: cornerY })),
   );
-  return mergeBoundingBoxes(
-    corners.map((corner) => ({ ...rotatePoint(corner, radians), w: 0, h: 0 })),
-  );
+  return mergeBoxes(corners.map((corner) => ({ ...rotatePoint(corner, radians), w: 0, h: 0 })));
 }
 
 // Returns the RecognizedPage for `text` printed in a monospaced font.

@@ -1,4 +1,5 @@
-import { getHorizontalGap, mergeBoundingBoxes } from "../pageGeometry";
+import { mergeBoxes } from "../../documents/boundingBoxes";
+import { getHorizontalGap } from "../pageGeometry";
 
 /**
  * @typedef {object} Cell A run of text. Lengths are pixels of the straightened page.
@@ -27,7 +28,7 @@ export function mergeCells(cells) {
     right: Math.max(...cells.map((cell) => cell.right)),
     centerY: (cells[0].centerY + cells.at(-1).centerY) / 2,
     height: Math.max(...cells.map((cell) => cell.height)),
-    bbox: mergeBoundingBoxes(cells.map((cell) => cell.bbox)),
+    bbox: mergeBoxes(cells.map((cell) => cell.bbox)),
   };
 }
 

@@ -1,4 +1,5 @@
-import { ENTRY_KINDS } from "../../../constants/entryKinds";
+import { sumBy } from "../../../helpers/collections";
+import { getAllowedRange, isDateInRange } from "../../entries/entryDates";
 import { REPORT_KINDS } from "../columnRoles";
 import { memoize } from "../values/memoize";
 import { AFFIRMATIVE_PATTERN, findRowStatus } from "../vocabulary/reportValues";
@@ -30,10 +31,7 @@ function createStatusReader(columns, isRefundVoid) {
 }
 
 function isInPeriod(date, kind, period) {
-  if (!period || !date) return true;
-  return period.commissionStartDate && ENTRY_KINDS[kind].usesCommissionDates
-    ? date >= period.commissionStartDate && date <= period.commissionEndDate
-    : date >= period.startDate && date <= period.endDate;
+  return !period || !date || isDateInRange(date, getAllowedRange(period, kind));
 }
 
 // Gives the value 1 to the first row of each receipt and 0 to its other rows.
@@ -116,7 +114,7 @@ export function collectFigures(records, { columns, figureColumns, readValue }, r
   }
   countDistinctReceipts(figuresByKind.ticketCount.filter(({ column }) => column === receiptColumn));
   for (const figures of DEDUCTED_KINDS.map((kind) => figuresByKind[kind])) {
-    const isNegated = figures.reduce((sum, { value }) => sum + value, 0) < 0;
+    const isNegated = sumBy(figures, ({ value }) => value) < 0;
     for (const figure of figures) if (isNegated && figure.value) figure.value = -figure.value;
   }
   return { figuresByKind, excludedCounts, ...describeSplit() };

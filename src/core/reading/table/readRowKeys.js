@@ -1,6 +1,7 @@
 // Reads the date and the staff member of each detail row.
 import { removeDuplicates } from "../../../helpers/collections";
 import { formatDate } from "../../../helpers/dates";
+import { isDateInRange } from "../../entries/entryDates";
 import { memoize } from "../values/memoize";
 import { parseDateCell } from "../values/parseDates";
 import { findColumn, getCellText } from "./assignColumnRoles";
@@ -39,7 +40,7 @@ function chooseDateOrder(texts, { period, options, referenceDate }) {
       texts.map((text) => [text, parseDateCell(text.trim(), { dateOrder, referenceDate })]),
     );
     const validDates = [...dates.values()].filter(Boolean);
-    const isInPeriod = (date) => period && date >= period.startDate && date <= period.endDate;
+    const isInPeriod = (date) => period && isDateInRange(date, period);
     const periodCount = validDates.filter(isInPeriod).length;
     const monthCount = new Set(validDates.map((date) => date.slice(0, 7))).size;
     return {
