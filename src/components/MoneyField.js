@@ -43,5 +43,5 @@ export default function MoneyField({ value, onChange, hasSignToggle = false, ...
 }
 
 const styles = StyleSheet.create({
-  signToggle: { alignItems: "center", marginLeft: -12 },
+  signToggle: { alignItems: "flex-end", marginLeft: -28, paddingRight: 12 },
 });

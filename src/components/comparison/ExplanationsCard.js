@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useMemo } from "react";
 import { explainDifferences } from "../../core/pay/explanations/explainDifferences";
 import { formatSentence } from "../../core/pay/formatSentence";
 import { groupBy } from "../../helpers/collections";
@@ -10,20 +10,8 @@ import Heading from "../Heading";
 import IconChip from "../IconChip";
 import Row from "../Row";
 
-const EXPLANATION_DELAY_MS = 50;
-
 export default function ExplanationsCard({ records }) {
-  const [explanations, setExplanations] = useState([]);
-
-  // Explaining reruns the calculation many times, so it waits until the answer is drawn.
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setExplanations(explainDifferences(records)),
-      EXPLANATION_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [records]);
-
+  const explanations = useMemo(() => explainDifferences(records), [records]);
   if (explanations.length === 0) return null;
 
   const { lines, total } = records.comparison;

@@ -70,8 +70,8 @@ function Comparison({ records, navigation }) {
       <AnswerCard period={period} comparison={comparison} />
       <NoticeList notices={comparison.notices} sources={sources} onFix={applyFix} />
       <ActionError action={quickFix} />
-      <ExplanationsCard records={records} />
       <MissingInputsCard records={records} onFix={applyFix} />
+      <ExplanationsCard records={records} />
       <ForecastBanner records={records} />
       <Heading>Line by line</Heading>
       {comparison.lines.map((line) => (
