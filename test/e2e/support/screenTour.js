@@ -1,5 +1,7 @@
-import { createSalesExport, createStubPng } from "./documents";
+import { createSalesExport, createStubPng, createTextFile } from "./documents";
 import { expect, SAMPLE_TERMS } from "./fixtures";
+
+const PASSPHRASE = "a few salon words";
 
 async function tourSetup(app, visitScreen) {
   await app.page.goto("/?ocr=fixed");
@@ -108,13 +110,68 @@ async function tourAccount(app, visitScreen) {
   await app.pressButton("Purchase");
   await app.expectScreen("Compare Periods");
   await visitScreen("compare-periods");
+  await app.selectChoice("Choose…");
+  await expect(app.getButton("Close")).toBeVisible();
+  await visitScreen("choose-periods");
+  await app.pressButton("Close");
   await app.pressButton("Back");
   await app.pressButton("Settings");
   await visitScreen("settings");
+}
+
+async function tourBackup(app, visitScreen) {
   await app.pressButton(/^Backup/);
   await visitScreen("backup-export");
+  await app.fillFields({ Passphrase: PASSPHRASE, "Passphrase again": PASSPHRASE });
+  await app.pressButton("Create backup");
+  const backupFile = await app.downloadFile("Save to files");
+  await visitScreen("backup-ready");
   await app.selectTab("Import");
   await visitScreen("backup-import");
+  await app.chooseFile(/^Choose a backup file/, backupFile);
+  await app.submitPassphrase(PASSPHRASE);
+  await expect(app.getButton("Restore backup")).toBeVisible();
+  await visitScreen("backup-restore");
+  await app.pressButton("Restore backup");
+  await app.pressButton("Go to History");
+}
+
+async function tourCorrections(app, visitScreen) {
+  await app.pressButton("Agreement");
+  await app.selectChoice("To fix a mistake");
+  await visitScreen("agreement-edit");
+  await app.pressButton("More terms");
+  await app.selectChoice("Time and a half past 40 hours a week");
+  await app.pressButton("Save terms");
+  await app.pressButton("Use the new terms");
+  await app.openPeriod();
+  await app.pressButton("View comparison");
+  await app.pressButton("Split the total");
+  await visitScreen("split-entry");
+  await app.pressButton("Close");
+  await app.pressButton("Back");
+
+  await app.importDocument(
+    createTextFile("items.csv", "Date,Category,Net Sales\n2026-11-03,Color,120.00"),
+  );
+  await app.pressButton("Mark retail categories or items");
+  await visitScreen("review-retail");
+  await app.pressButton("Close");
+  await app.pressButton("Edit");
+  await visitScreen("review-days");
+  await app.pressButton("Close");
+  await app.pressButton("Confirm");
+  await expect(app.getButton("More work: count both")).toBeVisible();
+  await visitScreen("overlap-question");
+  await app.pressButton("Cancel");
+  await app.pressButton("Done");
+
+  await app.pressButton("Type in a stub");
+  await app.fillFields({ "Gross pay": "100", "Hourly pay": "100" });
+  await app.pressButton("Save stub");
+  await app.submitSheet("Another check: count it too");
+  await app.pressButton("Edit all of Typed stub");
+  await visitScreen("edit-group");
 }
 
 // Goes from a fresh install through every screen, calling `inspectScreen(name)` on each at rest.
@@ -127,7 +184,15 @@ export async function tourScreens(app, inspectScreen) {
       await app.getButton("Close").click({ trial: true });
     await inspectScreen(name);
   }
-  for (const tourSection of [tourSetup, tourEntries, tourDocuments, tourReport, tourAccount]) {
+  for (const tourSection of [
+    tourSetup,
+    tourEntries,
+    tourDocuments,
+    tourReport,
+    tourAccount,
+    tourBackup,
+    tourCorrections,
+  ]) {
     await tourSection(app, visitScreen);
   }
 }
